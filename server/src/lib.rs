@@ -1,0 +1,1 @@
+//! HTTP API and background jobs of the Aaspaas app.
