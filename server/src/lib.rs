@@ -1,1 +1,2 @@
 //! HTTP API and background jobs of the Aaspaas app.
+pub mod spreadsheet;
