@@ -1,0 +1,2 @@
+// Each export is one i18next namespace.
+export { common } from './common';

@@ -1,0 +1,5 @@
+export * from './palette';
+export * from './paperTheme';
+export * from './themedStyles';
+export * from './tokens';
+export * from './typography';
