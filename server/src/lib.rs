@@ -1,2 +1,3 @@
 //! HTTP API and background jobs of the Aaspaas app.
 pub mod spreadsheet;
+pub mod text;
