@@ -38,6 +38,7 @@ export interface Palette extends ForegroundColors {
   tabBar: string;
   divider: string;
   fieldBorder: string;
+  buttonBorder: string;
   pressed: string;
   scrim: string;
   heroControl: string;
@@ -83,6 +84,7 @@ const light: Palette = {
   tabBar: '#FCFAF6',
   divider: 'rgba(12, 37, 71, 0.09)',
   fieldBorder: '#6D849E',
+  buttonBorder: 'rgba(12, 37, 71, 0.2)',
   pressed: 'rgba(12, 37, 71, 0.055)',
   scrim: 'rgba(0, 0, 0, 0.35)',
   chartLine: '#D9871F',
@@ -132,6 +134,7 @@ const dark: Palette = {
   tabBar: '#0E2143',
   divider: 'rgba(255, 255, 255, 0.12)',
   fieldBorder: '#7F93B0',
+  buttonBorder: 'rgba(255, 255, 255, 0.28)',
   pressed: 'rgba(255, 255, 255, 0.06)',
   scrim: 'rgba(0, 0, 0, 0.55)',
   chartLine: '#F5B040',

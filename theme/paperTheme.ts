@@ -52,6 +52,7 @@ function createPaperColors(palette: Palette): Partial<MD3Theme['colors']> {
     onSurfaceVariant: palette.muted,
     inverseSurface: palette.heading,
     inverseOnSurface: palette.page,
+    inversePrimary: tones.accent.tint,
     primary: palette.accent,
     onPrimary: palette.onAccent,
     primaryContainer: tones.accent.tint,

@@ -1,0 +1,66 @@
+import { createContext, use, useCallback, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+
+import { radius, size, spacing } from '../theme';
+
+interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+type ShowToast = (message: string, action?: ToastAction) => void;
+
+interface Toast {
+  id: number;
+  message: string;
+  action?: ToastAction;
+  isVisible: boolean;
+}
+
+const TOAST_DURATION_MS = 5000;
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+/** Shows one toast at a time; a new one replaces the current one. */
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  const showToast = useCallback<ShowToast>((message, action) => {
+    // The toast sits at the bottom of the window, where an open keyboard would cover it.
+    Keyboard.dismiss();
+    setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, action, isVisible: true }));
+  }, []);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && (
+        <Snackbar
+          key={toast.id}
+          role="alert"
+          visible={toast.isVisible}
+          duration={TOAST_DURATION_MS}
+          action={toast.action}
+          onDismiss={() => setToast({ ...toast, isVisible: false })}
+          wrapperStyle={styles.wrapper}
+          style={styles.toast}
+        >
+          {toast.message}
+        </Snackbar>
+      )}
+    </ToastContext>
+  );
+}
+
+/** Returns a stable function that shows an already translated message. */
+export function useToast(): ShowToast {
+  const showToast = use(ToastContext);
+  if (!showToast) throw new Error('useToast requires a ToastProvider ancestor');
+  return showToast;
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: size.tabBar + spacing.lg },
+  toast: { marginHorizontal: spacing.lg, borderRadius: radius.tile },
+});
