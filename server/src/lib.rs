@@ -1,3 +1,19 @@
 //! HTTP API and background jobs of the Aaspaas app.
+
+pub mod accounts;
+pub mod cli;
+pub mod config;
+pub mod database;
+pub mod deletion;
+pub mod error;
+pub mod extract;
+pub mod http;
+pub mod jobs;
+pub mod language;
+pub mod rate_limit;
 pub mod spreadsheet;
+pub mod state;
+pub mod telemetry;
 pub mod text;
+pub mod time;
+pub mod validation;

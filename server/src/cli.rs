@@ -1,0 +1,38 @@
+//! The commands of the `aaspaas-server` binary.
+
+use clap::{Parser, Subcommand};
+
+use crate::accounts::{self, GrantModeratorArgs};
+use crate::config::Config;
+use crate::{http, telemetry};
+
+#[derive(Parser)]
+#[command(version, about)]
+pub struct Cli {
+    #[command(subcommand)]
+    command: Command,
+}
+
+#[derive(Subcommand)]
+enum Command {
+    /// Serve the HTTP API and run the background jobs.
+    Serve(Box<Config>),
+    /// Print the OpenAPI document.
+    ExportOpenapi,
+    /// Give an account the moderator role, or remove it.
+    GrantModerator(GrantModeratorArgs),
+}
+
+impl Cli {
+    pub async fn run(self) -> anyhow::Result<()> {
+        telemetry::init_logging();
+        match self.command {
+            Command::Serve(config) => http::serve(*config).await,
+            Command::ExportOpenapi => {
+                println!("{:#}", http::build_openapi_document()?);
+                Ok(())
+            }
+            Command::GrantModerator(args) => accounts::grant_moderator(args).await,
+        }
+    }
+}

@@ -1,0 +1,79 @@
+//! Periodic background jobs. Every replica runs every job, so a job must be idempotent
+//! and claim shared work in PostgreSQL. Shutdown cancels a job at any `await`.
+
+use std::panic::AssertUnwindSafe;
+use std::time::Duration;
+
+use anyhow::anyhow;
+use futures::FutureExt;
+use futures::future::BoxFuture;
+use tokio::task::JoinSet;
+use tokio::time::MissedTickBehavior;
+
+use crate::state::AppState;
+use crate::{accounts, rate_limit};
+
+fn list_jobs() -> Vec<Job> {
+    vec![
+        Job::new(
+            "prune_rate_limits",
+            Duration::from_mins(1),
+            rate_limit::prune_idle_keys,
+        ),
+        Job::new(
+            "delete_expired_sessions",
+            Duration::from_hours(1),
+            accounts::delete_expired_sessions,
+        ),
+    ]
+}
+
+/// Starts every job. Dropping the returned set cancels them.
+pub fn spawn_jobs(state: &AppState) -> JoinSet<()> {
+    list_jobs()
+        .into_iter()
+        .map(|job| job.run_periodically(state.clone()))
+        .collect()
+}
+
+type JobFunction = Box<dyn Fn(AppState) -> BoxFuture<'static, anyhow::Result<()>> + Send>;
+
+struct Job {
+    name: &'static str,
+    interval: Duration,
+    function: JobFunction,
+}
+
+impl Job {
+    fn new<F>(name: &'static str, interval: Duration, function: fn(AppState) -> F) -> Self
+    where
+        F: Future<Output = anyhow::Result<()>> + Send + 'static,
+    {
+        Self {
+            name,
+            interval,
+            function: Box::new(move |state| function(state).boxed()),
+        }
+    }
+
+    /// Runs at once and then at each interval. A failed run is logged and does not end the job.
+    async fn run_periodically(self, state: AppState) {
+        let mut interval = tokio::time::interval(self.interval);
+        interval.set_missed_tick_behavior(MissedTickBehavior::Delay);
+        loop {
+            interval.tick().await;
+            let run = AssertUnwindSafe((self.function)(state.clone())).catch_unwind();
+            if let Err(error) = run
+                .await
+                .unwrap_or_else(|_| Err(anyhow!("the job panicked")))
+            {
+                metrics::counter!("job_failures_total", "job" => self.name).increment(1);
+                tracing::error!(
+                    job = self.name,
+                    error = format!("{error:#}"),
+                    "background job failed"
+                );
+            }
+        }
+    }
+}

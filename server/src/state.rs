@@ -1,0 +1,45 @@
+//! State shared by all request handlers and background jobs.
+
+use std::ops::Deref;
+use std::sync::Arc;
+
+use sqlx::PgPool;
+
+use crate::accounts::{GoogleVerifier, SessionStore};
+use crate::config::Config;
+use crate::rate_limit::RateLimits;
+use crate::time::Clock;
+
+/// A reference-counted handle: axum clones it for every request.
+#[derive(Clone)]
+pub struct AppState(Arc<SharedState>);
+
+pub struct SharedState {
+    pub config: Config,
+    pub pool: PgPool,
+    pub clock: Arc<dyn Clock>,
+    pub rate_limits: RateLimits,
+    pub google_verifier: GoogleVerifier,
+    pub sessions: SessionStore,
+}
+
+impl AppState {
+    pub fn new(config: Config, pool: PgPool, clock: Arc<dyn Clock>) -> anyhow::Result<Self> {
+        Ok(Self(Arc::new(SharedState {
+            rate_limits: RateLimits::new(config.rate_limit_per_minute),
+            google_verifier: GoogleVerifier::new(&config.google)?,
+            sessions: SessionStore::new(pool.clone()),
+            config,
+            pool,
+            clock,
+        })))
+    }
+}
+
+impl Deref for AppState {
+    type Target = SharedState;
+
+    fn deref(&self) -> &SharedState {
+        &self.0
+    }
+}

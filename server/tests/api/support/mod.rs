@@ -1,0 +1,10 @@
+//! Shared test fixtures.
+
+mod app;
+mod assertions;
+mod clock;
+pub mod google;
+
+pub use self::app::TestApp;
+pub use self::app::TestUser;
+pub use self::assertions::ProblemAssertions;
