@@ -1,0 +1,66 @@
+import { publishers, type Feed } from './catalog';
+import { cities, type City, type Language } from './cities';
+import { cityStories } from './cityStories';
+import { disruptionStories } from './disruptionStories';
+import { neighbourhoodStories } from './neighbourhoodStories';
+
+export interface Story {
+  /** Counts story intervals since the cycle epoch; it identifies the story within its feed. */
+  slot: number;
+  title: string;
+  summary: string;
+  publishedAt: Date;
+}
+
+const MINUTE_MS = 60_000;
+const STORY_INTERVAL_MS = 120 * MINUTE_MS;
+const FIRST_REPORT_DELAY_MS = 20 * MINUTE_MS;
+const REPORT_INTERVAL_MS = 14 * MINUTE_MS;
+
+const TEMPLATE_GROUPS = [disruptionStories, neighbourhoodStories, cityStories];
+
+/** One cycle lasts 72 hours. A feed is longer, so it also holds items that the app must drop. */
+const FEED_SLOT_COUNT = 42;
+
+function getCyclicItem<Item>(items: Item[], index: number): Item {
+  const item = items.at(index % items.length);
+  if (item === undefined) throw new Error(`index ${index} is not an integer`);
+  return item;
+}
+
+/** Even rounds use the city's first neighbourhood; odd rounds rotate through the others. */
+function selectNeighbourhood(city: City, position: number, round: number, language: Language) {
+  const candidates = round % 2 ? city.neighbourhoods.slice(1) : city.neighbourhoods.slice(0, 1);
+  return getCyclicItem(candidates, position + Math.floor(round / 4))[language];
+}
+
+/** Returns the story of `slot`, or `undefined` when the feed's publisher does not report it. */
+export function findStory(feed: Feed, slot: number, cycleEpoch: number): Story | undefined {
+  const { city, language } = feed;
+  // The offset makes each city start at a different template.
+  const position = cities.indexOf(city) * 2 * TEMPLATE_GROUPS.length - slot;
+  const round = Math.floor(position / TEMPLATE_GROUPS.length);
+  const template = getCyclicItem(getCyclicItem(TEMPLATE_GROUPS, position), round)[language];
+
+  const reportIndex = getCyclicItem([...publishers.keys()], feed.publisherIndex - position - round);
+  const title = template.titles[reportIndex];
+  if (title === undefined) return undefined;
+
+  const age = FIRST_REPORT_DELAY_MS + reportIndex * REPORT_INTERVAL_MS;
+  return {
+    slot,
+    title: title
+      .replace('{city}', city.name[language])
+      .replace('{place}', selectNeighbourhood(city, position, round, language)),
+    summary: template.summary,
+    publishedAt: new Date(cycleEpoch + slot * STORY_INTERVAL_MS - age),
+  };
+}
+
+/** Lists the feed's stories at the time `now`, newest first. */
+export function listStories(feed: Feed, cycleEpoch: number, now: number): Story[] {
+  const newestSlot = Math.floor((now - cycleEpoch) / STORY_INTERVAL_MS);
+  return Array.from({ length: FEED_SLOT_COUNT }, (_, index) =>
+    findStory(feed, newestSlot - index, cycleEpoch),
+  ).filter((story) => story !== undefined);
+}
