@@ -102,7 +102,6 @@ pub fn normalize_phone(text: &str) -> Option<String> {
 #[cfg(test)]
 mod tests {
     use proptest::prelude::*;
-    use proptest::test_runner::RngSeed;
 
     use super::*;
 
@@ -152,7 +151,7 @@ mod tests {
     }
 
     proptest! {
-        #![proptest_config(ProptestConfig { rng_seed: RngSeed::Fixed(1), ..ProptestConfig::default() })]
+        #![proptest_config(crate::text::build_seeded_config())]
 
         #[test]
         fn phone_normalization_is_idempotent(typed in "\\+?([0-9०-९][ ()-]{0,2}){3,15}") {

@@ -1,4 +1,7 @@
 //! Tests of the real router on PostgreSQL. They are one binary, so the crate is linked once.
 
 mod accounts;
+mod google_sign_in;
+mod http;
+mod rate_limits;
 mod support;
