@@ -1,2 +1,5 @@
 // Each export is one i18next namespace.
 export { common } from './common';
+export { session } from './session';
+export { settings } from './settings';
+export { welcome } from './welcome';

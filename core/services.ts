@@ -1,0 +1,56 @@
+import type { AxiosInstance } from 'axios';
+import type { ComponentType } from 'react';
+
+import type { Point } from './geo';
+import type { DeviceStorage } from './storage';
+
+export interface Endpoints {
+  apiUrl: string;
+  /** Open-Meteo's forecast endpoint, path included. */
+  forecastUrl: string;
+  /** Open-Meteo's air-quality endpoint, path included. */
+  airQualityUrl: string;
+}
+
+export interface IdentityProvider {
+  /** Resolves to a Google ID token, or to null when the user cancels. */
+  requestIdToken(): Promise<string | null>;
+  signOut(): Promise<void>;
+}
+
+export interface TokenStore {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export type LocationFailure = 'permissionDenied' | 'locationOff' | 'noFix';
+
+export type LocationResult = { status: 'found'; point: Point } | { status: LocationFailure };
+
+export interface LocationProvider {
+  /** Asks for permission if needed and takes one position. Never rejects. */
+  getCurrentPosition(): Promise<LocationResult>;
+}
+
+/** The picker is open while it is mounted. It shows and returns dates in the phone's zone. */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  title: string;
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onConfirm: (value: Date) => void;
+  onDismiss: () => void;
+}
+
+/** Everything outside the JavaScript runtime. An entry point hands the implementations in. */
+export interface Services {
+  endpoints: Endpoints;
+  http: AxiosInstance;
+  storage: DeviceStorage;
+  identity: IdentityProvider;
+  tokenStore: TokenStore;
+  location: LocationProvider;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
