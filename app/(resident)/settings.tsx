@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { useUser } from '../../state/session';
+import { RowGroup } from '../../ui/RowGroup';
+import { Screen } from '../../ui/Screen';
+import { AppearanceRow, AreaRow, LanguageRow } from '../../ui/settings/PreferenceRows';
+import { SignOutRow } from '../../ui/settings/SignOutRow';
+import { BackTopBar } from '../../ui/TopBar';
+
+export default function SettingsRoute() {
+  const { t } = useTranslation(['settings', 'common']);
+  const user = useUser();
+  return (
+    <Screen header={<BackTopBar title={t('common:settings')} caption={user?.displayName} />}>
+      <RowGroup title={t('groups.general')}>
+        <LanguageRow />
+        <AreaRow />
+        <AppearanceRow />
+      </RowGroup>
+      <RowGroup title={t('groups.account')}>
+        <SignOutRow />
+      </RowGroup>
+    </Screen>
+  );
+}

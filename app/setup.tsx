@@ -1,0 +1,1 @@
+export { FirstAreaScreen as default } from '../ui/area/FirstAreaScreen';

@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create as createAxios } from 'axios';
+
+import type { Endpoints, IdentityProvider, Services } from '../../core/services';
+import { DeviceStorage } from '../../core/storage';
+import { BrowserDateTimePicker } from './DateTimePicker';
+import { browserLocation } from './location';
+import { browserTokenStore } from './tokenStore';
+
+/** Services for the browser preview, with stand-ins for the modules that only a phone has. */
+export function createPreviewServices(endpoints: Endpoints, identity: IdentityProvider): Services {
+  return {
+    endpoints,
+    identity,
+    http: createAxios(),
+    storage: new DeviceStorage(AsyncStorage),
+    tokenStore: browserTokenStore,
+    location: browserLocation,
+    DateTimePicker: BrowserDateTimePicker,
+  };
+}

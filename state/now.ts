@@ -1,0 +1,19 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+const TICK_INTERVAL_MS = 60_000;
+
+/** The current time in epoch milliseconds, renewed each minute and on return to the app. */
+export function useNow(): number {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const updateNow = () => setNow(Date.now());
+    const timer = setInterval(updateNow, TICK_INTERVAL_MS);
+    const unsubscribe = focusManager.subscribe(updateNow);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, []);
+  return now;
+}

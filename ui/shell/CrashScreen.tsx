@@ -1,0 +1,32 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../Screen';
+import { ErrorCard } from '../StateCard';
+import { TopBar } from '../TopBar';
+import { PresentationProviders } from './AppProviders';
+import { SystemChrome } from './SystemChrome';
+
+function CrashMessage({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation(['session', 'common']);
+  return (
+    <Screen header={<TopBar title={t('common:appName')} />}>
+      <ErrorCard
+        icon="warning"
+        title={t('crash.title')}
+        message={t('crash.message')}
+        onRetry={onRetry}
+      />
+    </Screen>
+  );
+}
+
+/** Replaces the root layout after a render error, so it brings its own providers. */
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  return (
+    <PresentationProviders>
+      <SystemChrome />
+      <CrashMessage onRetry={() => void retry()} />
+    </PresentationProviders>
+  );
+}
