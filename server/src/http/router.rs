@@ -21,6 +21,7 @@ pub(super) fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(super::health::build_router())
         .merge(crate::accounts::build_router())
         .merge(crate::deletion::build_router())
+        .merge(crate::places::build_router())
 }
 
 pub fn build_router(state: AppState) -> Router {

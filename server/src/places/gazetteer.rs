@@ -116,7 +116,7 @@ impl Gazetteer {
 }
 
 /// Identifies a name within one script, regardless of case, spacing and punctuation.
-pub(super) fn build_name_key(name: &str) -> String {
+fn build_name_key(name: &str) -> String {
     text::normalize(name).replace(' ', "")
 }
 

@@ -3,5 +3,6 @@
 mod accounts;
 mod google_sign_in;
 mod http;
+mod places;
 mod rate_limits;
 mod support;

@@ -1,0 +1,112 @@
+//! Every name of every place, arranged for look-ups across India and within one city.
+
+use std::collections::HashMap;
+use std::ops::Range;
+use std::sync::LazyLock;
+
+use super::name::Name;
+use crate::places::{City, Gazetteer, LocalityKind, Place};
+
+/// One of the names of a city or a place.
+pub(super) struct Entry<Item> {
+    pub name: Name,
+    pub item: Item,
+}
+
+pub(super) struct SearchIndex {
+    pub cities: Vec<Entry<&'static City>>,
+    /// Grouped by city.
+    places: Vec<Entry<Place>>,
+    ranges_by_city: HashMap<(&'static str, &'static str), Range<usize>>,
+    /// The remaining fields hold indexes into `places`.
+    sorted_by_key: Vec<usize>,
+    sorted_by_phonetic_key: Vec<(Box<str>, usize)>,
+    prominent: Vec<usize>,
+}
+
+impl SearchIndex {
+    pub fn get() -> &'static SearchIndex {
+        static INDEX: LazyLock<SearchIndex> = LazyLock::new(SearchIndex::build);
+        &INDEX
+    }
+
+    fn build() -> Self {
+        let mut cities = Vec::new();
+        let mut places = Vec::new();
+        let mut ranges_by_city = HashMap::new();
+        for city in Gazetteer::get().cities() {
+            cities.extend(build_entries(city.names(), city));
+            let start = places.len();
+            for place in city.places() {
+                if place.locality.name != city.name {
+                    places.extend(build_entries(place.locality.names(), place));
+                }
+            }
+            ranges_by_city.insert((city.name, city.state), start..places.len());
+        }
+        places.shrink_to_fit();
+
+        let mut sorted_by_key: Vec<_> = (0..places.len()).collect();
+        sorted_by_key.sort_by_key(|&index| &places[index].name.key);
+        let phonetic_keys = places.iter().map(|entry| entry.name.build_phonetic_key());
+        let mut sorted_by_phonetic_key: Vec<_> = phonetic_keys.map(Box::from).zip(0..).collect();
+        sorted_by_phonetic_key.sort_unstable();
+        let prominent = (0..places.len())
+            .filter(|&index| places[index].item.locality.kind <= LocalityKind::Town)
+            .collect();
+        Self {
+            cities,
+            places,
+            ranges_by_city,
+            sorted_by_key,
+            sorted_by_phonetic_key,
+            prominent,
+        }
+    }
+
+    /// The entries of `city`, most prominent kind first.
+    pub fn get_city_entries(&self, city: &City) -> &[Entry<Place>] {
+        &self.places[self.ranges_by_city[&(city.name, city.state)].clone()]
+    }
+
+    /// The entries anywhere in India that start with `query` or sound like it, and the
+    /// neighbourhoods and towns that are one typo away. An entry may occur more than once.
+    pub fn find_candidates(&self, query: &Name) -> impl Iterator<Item = &Entry<Place>> {
+        let get_key = |index: usize| &self.places[index].name.key;
+        let start = self
+            .sorted_by_key
+            .partition_point(|&index| *get_key(index) < query.key);
+        let continuations = self.sorted_by_key[start..]
+            .iter()
+            .take_while(move |&&index| get_key(index).starts_with(&*query.key));
+
+        let phonetic_key = query.build_phonetic_key();
+        let start = self
+            .sorted_by_phonetic_key
+            .partition_point(|(key, _)| **key < *phonetic_key);
+        let homophones = self.sorted_by_phonetic_key[start..]
+            .iter()
+            .take_while(move |(key, _)| **key == *phonetic_key)
+            .map(|(_, index)| index);
+
+        let typos = self
+            .prominent
+            .iter()
+            .filter(|&&index| query.is_typo_of(&self.places[index].name));
+
+        continuations
+            .chain(homophones)
+            .chain(typos)
+            .map(|&index| &self.places[index])
+    }
+}
+
+fn build_entries<Item: Copy>(
+    names: impl Iterator<Item = &'static str>,
+    item: Item,
+) -> impl Iterator<Item = Entry<Item>> {
+    names.map(move |name| Entry {
+        name: Name::parse(name),
+        item,
+    })
+}

@@ -1,0 +1,139 @@
+//! Compares typed text with a place name, in either script.
+
+use crate::text;
+
+const EXACT_SCORE: f64 = 1.0;
+/// The score of a perfect respelling or transliteration; lower similarities scale it down.
+const RESPELLING_SCORE: f64 = 0.97;
+const WORD_PREFIX_SCORE: f64 = 0.9;
+const TYPO_SCORE: f64 = 0.87;
+const PREFIX_SCORE: f64 = 0.86;
+const SHARED_WORDS_SCORE: f64 = 0.76;
+
+const MIN_SIMILARITY: f64 = 0.78;
+const MIN_TYPO_LETTER_COUNT: usize = 5;
+const MIN_SHARED_LETTER_COUNT: usize = 4;
+
+const DIRECTIONS: [&str; 4] = ["east", "west", "north", "south"];
+
+/// A name or a query in the forms that the comparisons need.
+#[derive(Debug)]
+pub(super) struct Name {
+    /// Canonical words, with a space before and after each.
+    padded_words: Box<str>,
+    /// The words without spaces, so that "Gomti Nagar" equals "Gomtinagar".
+    pub key: Box<str>,
+    romanized: Box<str>,
+}
+
+impl Name {
+    pub fn parse(name: &str) -> Self {
+        Self::from_normalized(&text::normalize(name))
+    }
+
+    pub fn from_words(normalized_words: &[String]) -> Self {
+        Self::from_normalized(&normalized_words.join(" "))
+    }
+
+    fn from_normalized(normalized: &str) -> Self {
+        let words: Vec<_> = normalized.split(' ').map(get_canonical_word).collect();
+        let spaced_words = words.join(" ");
+        Self {
+            padded_words: format!(" {spaced_words} ").into(),
+            key: words.concat().into(),
+            romanized: text::romanize(&spaced_words).into(),
+        }
+    }
+
+    pub fn build_phonetic_key(&self) -> String {
+        text::build_phonetic_key(self.padded_words.trim())
+    }
+
+    /// How well this query matches `name`, from about 0.75 to 1, or `None` if it does not.
+    pub fn score_match(&self, name: &Name) -> Option<f64> {
+        self.score_prefix(name)
+            .or_else(|| self.score_respelling(name))
+            .or_else(|| self.shares_words_with(name).then_some(SHARED_WORDS_SCORE))
+    }
+
+    /// Matches when `name` equals this query or continues it.
+    pub fn score_prefix(&self, name: &Name) -> Option<f64> {
+        let remainder = name.key.strip_prefix(&*self.key)?;
+        Some(if remainder.is_empty() {
+            EXACT_SCORE
+        } else if name.padded_words.starts_with(&*self.padded_words) {
+            WORD_PREFIX_SCORE
+        } else {
+            PREFIX_SCORE
+        })
+    }
+
+    /// Matches another spelling of the whole name, its transliteration or one typo.
+    pub fn score_respelling(&self, name: &Name) -> Option<f64> {
+        let (length, name_length) = (self.romanized.len(), name.romanized.len());
+        if 3 * length.abs_diff(name_length) > length.max(name_length) + 3 {
+            return None;
+        }
+        let similarity = text::measure_similarity(&self.romanized, &name.romanized);
+        let score = (similarity >= MIN_SIMILARITY).then_some(similarity * RESPELLING_SCORE);
+        let typo_score = self.is_typo_of(name).then_some(TYPO_SCORE);
+        let best_score = score.into_iter().chain(typo_score).reduce(f64::max)?;
+        self.has_qualifiers_of(name).then_some(best_score)
+    }
+
+    /// Whether one insertion, deletion, substitution or transposition turns this query into `name`.
+    pub fn is_typo_of(&self, name: &Name) -> bool {
+        let (key, name_key) = (self.key.as_bytes(), name.key.as_bytes());
+        // One edit leaves at least one end intact, which rules out most names cheaply.
+        key.len().abs_diff(name_key.len()) <= char::MAX_LEN_UTF8
+            && (key.first() == name_key.first() || key.last() == name_key.last())
+            && self.key.chars().count() >= MIN_TYPO_LETTER_COUNT
+            && strsim::osa_distance(&self.key, &name.key) <= 1
+    }
+
+    /// Whether either contains all words of the other: "Saket Block J" finds Saket.
+    fn shares_words_with(&self, name: &Name) -> bool {
+        let contains = |outer: &Name, inner: &Name| {
+            outer.padded_words.contains(&*inner.padded_words)
+                && inner.key.chars().count() >= MIN_SHARED_LETTER_COUNT
+        };
+        contains(name, self) || contains(self, name)
+    }
+
+    /// Sector 6 is not a misspelling of Sector 62, nor Andheri East of Andheri West.
+    fn has_qualifiers_of(&self, name: &Name) -> bool {
+        let directions = self.find_direction().zip(name.find_direction());
+        self.extract_digits().eq(name.extract_digits())
+            && directions.is_none_or(|(direction, other)| direction == other)
+    }
+
+    fn find_direction(&self) -> Option<&str> {
+        self.padded_words
+            .split(' ')
+            .find(|word| DIRECTIONS.contains(word))
+    }
+
+    fn extract_digits(&self) -> impl Iterator<Item = u8> {
+        self.key.bytes().filter(u8::is_ascii_digit)
+    }
+}
+
+/// Gives translated and abbreviated address terms one spelling.
+fn get_canonical_word(word: &str) -> &str {
+    match word {
+        "ईस्ट" | "पूर्व" | "पूर्वी" => "east",
+        "वेस्ट" | "पश्चिम" | "पश्चिमी" => "west",
+        "नार्थ" | "नोर्थ" => "north",
+        "साउथ" => "south",
+        "sec" | "sect" | "सेक्टर" => "sector",
+        "फेज" | "फेस" => "phase",
+        "ext" | "extn" | "एक्सटेंशन" | "विस्तार" => "extension",
+        "cantt" | "कैंट" | "छावनी" => "cantonment",
+        "rd" | "रोड" => "road",
+        "ngr" => "nagar",
+        "ii" => "2",
+        "iii" => "3",
+        "iv" => "4",
+        _ => word,
+    }
+}
