@@ -28,16 +28,18 @@ dayjs.extend(relativeTime, {
   rounding: Math.floor,
   thresholds: [
     { l: 's', r: 59, d: 'second' },
+    { l: 'm', r: 1 },
     { l: 'mm', r: 59, d: 'minute' },
-    { l: 'h', r: 1, d: 'hour' },
-    { l: 'hh', r: 23 },
-    { l: 'd', r: 1, d: 'day' },
-    { l: 'dd' },
+    { l: 'h', r: 1 },
+    { l: 'hh', r: 23, d: 'hour' },
+    { l: 'd', r: 1 },
+    { l: 'dd', d: 'day' },
   ],
 });
 dayjs.updateLocale('en', {
   relativeTime: {
     s: 'just now',
+    m: '1 min ago',
     mm: '%d min ago',
     h: '1 h ago',
     hh: '%d h ago',
@@ -49,6 +51,7 @@ dayjs.updateLocale('hi', {
   meridiem: getHindiDayPeriod,
   relativeTime: {
     s: 'अभी',
+    m: '1 मिनट पहले',
     mm: '%d मिनट पहले',
     h: '1 घंटा पहले',
     hh: '%d घंटे पहले',

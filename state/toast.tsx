@@ -1,8 +1,9 @@
-import { createContext, use, useCallback, useState, type ReactNode } from 'react';
+import { createContext, useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { radius, size, spacing } from '../theme';
+import { useRequiredContext } from './context';
 
 interface ToastAction {
   label: string;
@@ -55,9 +56,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
 /** Returns a stable function that shows an already translated message. */
 export function useToast(): ShowToast {
-  const showToast = use(ToastContext);
-  if (!showToast) throw new Error('useToast requires a ToastProvider ancestor');
-  return showToast;
+  return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
 const styles = StyleSheet.create({
