@@ -46,6 +46,8 @@ export interface Palette extends ForegroundColors {
   heroSheen: string;
   /** For chart lines and shapes only: its contrast is too low for text. */
   chartLine: string;
+  /** Fills of the weather glyphs. */
+  sky: Record<'sun' | 'cloud' | 'cloudOnHero' | 'rain', string>;
   tones: Record<Tone, { text: string; tint: string }>;
   /** `fill` is for shapes only; `text` has a contrast of at least 4.5 on card and page. */
   bands: Record<BandColor, { text: string; fill: string }>;
@@ -88,6 +90,7 @@ const light: Palette = {
   pressed: 'rgba(12, 37, 71, 0.055)',
   scrim: 'rgba(0, 0, 0, 0.35)',
   chartLine: '#D9871F',
+  sky: { sun: '#F5B040', cloud: '#A9C4DE', cloudOnHero: '#F1F6FB', rain: '#3FA9DB' },
   tones: {
     accent: { text: '#0E6B93', tint: '#E8F7FD' },
     neutral: { text: '#4F6885', tint: '#F4EEE3' },
@@ -138,6 +141,7 @@ const dark: Palette = {
   pressed: 'rgba(255, 255, 255, 0.06)',
   scrim: 'rgba(0, 0, 0, 0.55)',
   chartLine: '#F5B040',
+  sky: { sun: '#F5B040', cloud: '#E3ECF6', cloudOnHero: '#F1F6FB', rain: '#8FDCF5' },
   tones: {
     accent: { text: '#8FDCF5', tint: '#17456B' },
     neutral: { text: '#ACBAD0', tint: '#1B3A66' },

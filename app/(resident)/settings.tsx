@@ -6,6 +6,7 @@ import { Screen } from '../../ui/Screen';
 import { AppearanceRow, AreaRow, LanguageRow } from '../../ui/settings/PreferenceRows';
 import { SignOutRow } from '../../ui/settings/SignOutRow';
 import { BackTopBar } from '../../ui/TopBar';
+import { TemperatureUnitRow } from '../../ui/weather/TemperatureUnitRow';
 
 export default function SettingsRoute() {
   const { t } = useTranslation(['settings', 'common']);
@@ -16,6 +17,7 @@ export default function SettingsRoute() {
         <LanguageRow />
         <AreaRow />
         <AppearanceRow />
+        <TemperatureUnitRow />
       </RowGroup>
       <RowGroup title={t('groups.account')}>
         <SignOutRow />

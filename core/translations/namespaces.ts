@@ -3,3 +3,4 @@ export { common } from './common';
 export { session } from './session';
 export { settings } from './settings';
 export { welcome } from './welcome';
+export { weather } from './weather';

@@ -6,6 +6,7 @@ import { createProxyMiddleware } from 'http-proxy-middleware';
 
 import { createCorsHandler } from './cors';
 import { createGoogleRouter } from './google';
+import { createOpenMeteoRouter } from './open-meteo/router';
 import { createOverridesRouter, Overrides } from './overrides';
 import { createPublishersRouter } from './publishers/router';
 
@@ -50,6 +51,7 @@ export async function startStandInService(options: StandInOptions): Promise<Stan
     .use(overrides.intercept)
     .use('/api', createProxyMiddleware({ target: options.serverUrl }))
     .use('/google', await createGoogleRouter())
+    .use('/open-meteo', createOpenMeteoRouter())
     .use(createPublishersRouter(url, options.storyCycleEpoch));
   if (options.previewDirectory) app.use(createPreviewRouter(options.previewDirectory));
 

@@ -1,24 +1,21 @@
-import { useRouter } from 'expo-router';
+import { useQueryClient } from '@tanstack/react-query';
 
-import { useAreaNames } from '../../../state/area';
+import { HomeOfflineBanner } from '../../../ui/home/HomeOfflineBanner';
+import { HomeTopBar } from '../../../ui/home/HomeTopBar';
 import { Screen } from '../../../ui/Screen';
-import { AreaTopBar, SettingsButton } from '../../../ui/TopBar';
+import { WeatherStrip } from '../../../ui/weather/WeatherStrip';
 
+/** Each card owns its query, so the cards load and fail independently. */
 export default function HomeRoute() {
-  const router = useRouter();
-  const { title, parent } = useAreaNames();
+  const queryClient = useQueryClient();
   return (
     <Screen
-      header={
-        <AreaTopBar
-          title={title}
-          caption={parent}
-          onPress={() => router.push('/area')}
-          actions={<SettingsButton />}
-        />
-      }
+      testID="home-screen"
+      header={<HomeTopBar />}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
-      {null}
+      <HomeOfflineBanner />
+      <WeatherStrip />
     </Screen>
   );
 }
