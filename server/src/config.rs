@@ -8,6 +8,7 @@ use ipnet::IpNet;
 
 use crate::accounts::GoogleConfig;
 use crate::database::DatabaseConfig;
+use crate::posts::ImageConfig;
 
 #[derive(Debug, Clone, Parser)]
 pub struct Config {
@@ -32,6 +33,9 @@ pub struct Config {
 
     #[command(flatten)]
     pub google: GoogleConfig,
+
+    #[command(flatten)]
+    pub images: ImageConfig,
 }
 
 fn parse_network(text: &str) -> Result<IpNet, String> {

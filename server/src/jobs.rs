@@ -11,7 +11,7 @@ use tokio::task::JoinSet;
 use tokio::time::MissedTickBehavior;
 
 use crate::state::AppState;
-use crate::{accounts, rate_limit};
+use crate::{accounts, posts, rate_limit};
 
 fn list_jobs() -> Vec<Job> {
     vec![
@@ -24,6 +24,13 @@ fn list_jobs() -> Vec<Job> {
             "delete_expired_sessions",
             Duration::from_hours(1),
             accounts::delete_expired_sessions,
+        ),
+        Job::new("expire_posts", Duration::from_mins(10), posts::expire_posts),
+        Job::new("fold_views", Duration::from_hours(1), posts::fold_views),
+        Job::new(
+            "remove_abandoned_images",
+            Duration::from_hours(1),
+            posts::remove_abandoned_images,
         ),
     ]
 }

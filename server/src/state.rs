@@ -7,6 +7,7 @@ use sqlx::PgPool;
 
 use crate::accounts::{GoogleVerifier, SessionStore};
 use crate::config::Config;
+use crate::posts::ImageStore;
 use crate::rate_limit::RateLimits;
 use crate::time::Clock;
 
@@ -21,6 +22,7 @@ pub struct SharedState {
     pub rate_limits: RateLimits,
     pub google_verifier: GoogleVerifier,
     pub sessions: SessionStore,
+    pub images: ImageStore,
 }
 
 impl AppState {
@@ -29,6 +31,7 @@ impl AppState {
             rate_limits: RateLimits::new(config.rate_limit_per_minute),
             google_verifier: GoogleVerifier::new(&config.google)?,
             sessions: SessionStore::new(pool.clone()),
+            images: ImageStore::new(&config.images)?,
             config,
             pool,
             clock,

@@ -22,6 +22,21 @@ pub enum ErrorCode {
 
     // Accounts
     InvalidIdToken,
+
+    // Posts and moderation
+    BusinessRequired,
+    RulesNotAccepted,
+    PostLimitReached,
+    PostExpired,
+    PostHidden,
+    PostPaused,
+    InvalidTransition,
+    StaleRevision,
+    OwnPost,
+    ReportLimitReached,
+    InvalidImage,
+    ImageTooLarge,
+    ImageLimitReached,
 }
 
 /// Why the value of one request field was rejected.
@@ -34,5 +49,8 @@ pub enum FieldErrorCode {
     TooLong,
     OutOfRange,
     InvalidPhone,
+    EndBeforeStart,
+    DateInPast,
+    DateRangeTooLong,
     UnknownCity,
 }

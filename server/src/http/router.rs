@@ -22,6 +22,8 @@ pub(super) fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::accounts::build_router())
         .merge(crate::deletion::build_router())
         .merge(crate::places::build_router())
+        .merge(crate::posts::build_router())
+        .merge(crate::moderation::build_router())
 }
 
 pub fn build_router(state: AppState) -> Router {

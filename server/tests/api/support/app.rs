@@ -11,6 +11,7 @@ use axum_test::{TestRequest, TestServer};
 use clap::Parser;
 use serde_json::{Value, json};
 use sqlx::PgPool;
+use tempfile::TempDir;
 use uuid::Uuid;
 use wiremock::MockServer;
 
@@ -24,6 +25,7 @@ pub struct TestApp {
     pub state: AppState,
     pub clock: Arc<TestClock>,
     pub google: MockServer,
+    pub image_directory: TempDir,
 }
 
 impl TestApp {
@@ -35,12 +37,15 @@ impl TestApp {
         let google = MockServer::start().await;
         SIGNING_KEY.publish(&google).await;
 
+        let image_directory = TempDir::new().unwrap();
+
         let mut config = Config::parse_from([
             "serve",
             "--database-url=unused",
             "--rate-limit-per-minute=100000",
             &format!("--google-client-ids={CLIENT_ID}"),
             &format!("--google-jwks-url={}", google.uri()),
+            &format!("--image-store-url={}", image_directory.path().display()),
         ]);
         configure(&mut config);
 
@@ -53,6 +58,7 @@ impl TestApp {
             state,
             clock,
             google,
+            image_directory,
         }
     }
 
