@@ -1,7 +1,7 @@
 import type { Schema } from 'yup';
 
 /** Every key starts with this; the version changes only together with a migration. */
-const KEY_PREFIX = 'aaspaas/v1/';
+export const KEY_PREFIX = 'aaspaas/v1/';
 
 /** The part of AsyncStorage that `DeviceStorage` needs. */
 export interface StorageBackend {

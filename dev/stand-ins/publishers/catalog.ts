@@ -1,4 +1,5 @@
-import { cities, type City, type Language, type LocalizedName } from './cities';
+import type { Language } from '../../../core/language';
+import { cities, type City, type LocalizedName } from './cities';
 
 export interface Feed {
   /** The URL path of the feed's directory, such as `/publishers/nagar-chronicle/lucknow/en`. */
@@ -16,7 +17,7 @@ export const publishers: LocalizedName[] = [
   { en: 'Mohalla Post', hi: 'मोहल्ला पोस्ट' },
 ];
 
-export const createSlug = (text: string) => text.toLowerCase().replace(/[^a-z0-9]+/g, '-');
+const createSlug = (text: string) => text.toLowerCase().replace(/[^a-z0-9]+/g, '-');
 
 export const feeds: Feed[] = cities.flatMap((city) =>
   city.languages.flatMap((language) =>

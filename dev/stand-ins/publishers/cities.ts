@@ -1,4 +1,5 @@
-export type Language = 'en' | 'hi';
+import type { Language } from '../../../core/language';
+
 export type LocalizedName = Record<Language, string>;
 
 export interface City {

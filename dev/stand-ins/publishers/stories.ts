@@ -1,5 +1,7 @@
+import type { Language } from '../../../core/language';
+import { MINUTE_MS } from '../../../core/time';
 import { publishers, type Feed } from './catalog';
-import { cities, type City, type Language } from './cities';
+import { cities, type City } from './cities';
 import { cityStories } from './cityStories';
 import { disruptionStories } from './disruptionStories';
 import { neighbourhoodStories } from './neighbourhoodStories';
@@ -12,15 +14,14 @@ export interface Story {
   publishedAt: Date;
 }
 
-const MINUTE_MS = 60_000;
-const STORY_INTERVAL_MS = 120 * MINUTE_MS;
+const STORY_INTERVAL_MS = 150 * MINUTE_MS;
 const FIRST_REPORT_DELAY_MS = 20 * MINUTE_MS;
 const REPORT_INTERVAL_MS = 14 * MINUTE_MS;
 
 const TEMPLATE_GROUPS = [disruptionStories, neighbourhoodStories, cityStories];
 
-/** One cycle lasts 72 hours. A feed is longer, so it also holds items that the app must drop. */
-const FEED_SLOT_COUNT = 42;
+/** A feed holds one cycle of 90 hours, so its last items are older than the app's limit. */
+const FEED_SLOT_COUNT = TEMPLATE_GROUPS.flat().length;
 
 function getCyclicItem<Item>(items: Item[], index: number): Item {
   const item = items.at(index % items.length);

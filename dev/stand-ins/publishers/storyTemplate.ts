@@ -1,4 +1,4 @@
-import type { Language } from './cities';
+import type { Language } from '../../../core/language';
 
 interface Wording {
   /** One title per publisher that reports the story. */

@@ -1,0 +1,79 @@
+import { execFile, spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { setTimeout } from 'node:timers/promises';
+import { promisify } from 'node:util';
+
+import type { Environment } from './environment';
+import { SERVER_DIRECTORY } from './paths';
+import { SetupError } from './setupError';
+
+const TARGET_DIRECTORY = path.resolve(SERVER_DIRECTORY, process.env.CARGO_TARGET_DIR ?? 'target');
+const SERVER_BINARY = path.join(TARGET_DIRECTORY, 'debug', 'aaspaas-server');
+
+const START_TIMEOUT_MS = 120_000;
+const HEALTH_POLL_INTERVAL_MS = 100;
+
+/** Runs cargo in server/. Queries are checked against `.sqlx/`, so no database is needed. */
+export function runCargo(cargoArguments: string[], environment: Environment = {}): void {
+  const { error, status } = spawnSync('cargo', cargoArguments, {
+    cwd: SERVER_DIRECTORY,
+    env: { ...process.env, SQLX_OFFLINE: 'true', ...environment },
+    stdio: 'inherit',
+  });
+  if (error) {
+    throw new SetupError(
+      `Cannot run cargo (${error.message}).\nInstall Rust 1.95 or later from https://rustup.rs`,
+    );
+  }
+  if (status !== 0) throw new SetupError(`cargo ${cargoArguments.join(' ')} failed; see above.`);
+}
+
+export function buildServer(): void {
+  runCargo(['build', '--locked', '--bin', 'aaspaas-server']);
+}
+
+/** Runs a subcommand of the built server and resolves to its standard output. */
+export async function runServerCommand(
+  commandArguments: string[],
+  environment: Environment,
+): Promise<string> {
+  const env = { ...process.env, ...environment };
+  return (await promisify(execFile)(SERVER_BINARY, commandArguments, { env })).stdout;
+}
+
+function isHealthy(serverUrl: string): Promise<boolean> {
+  return fetch(`${serverUrl}/health`).then(
+    (response) => response.ok,
+    () => false,
+  );
+}
+
+/** Starts `serve`, waits until `serverUrl` is healthy, and returns a function that stops it. */
+export async function startServer(
+  serverUrl: string,
+  environment: Environment,
+  onLogLine: (line: string) => void,
+): Promise<() => Promise<void>> {
+  const child = spawn(SERVER_BINARY, ['serve'], { env: { ...process.env, ...environment } });
+  await once(child, 'spawn');
+  const closed = once(child, 'close');
+  process.once('exit', () => child.kill());
+  for (const input of [child.stdout, child.stderr])
+    createInterface({ input }).on('line', onLogLine);
+
+  const deadline = Date.now() + START_TIMEOUT_MS;
+  while (!(await isHealthy(serverUrl))) {
+    if (child.exitCode !== null || Date.now() > deadline) {
+      child.kill();
+      throw new SetupError(`The server did not become healthy at ${serverUrl}; see its log.`);
+    }
+    await setTimeout(HEALTH_POLL_INTERVAL_MS);
+  }
+
+  return async () => {
+    child.kill();
+    await closed;
+  };
+}

@@ -1,0 +1,44 @@
+import { parseArgs } from 'node:util';
+
+import { LANGUAGES } from '../../../core/language';
+import { SetupError } from '../../../dev/backend/setupError';
+
+const THEMES = ['light', 'dark'] as const;
+const HEIGHT_BY_WIDTH = { 320: 640, 390: 844, 430: 932 };
+const WIDTHS = [320, 390, 430] as const;
+
+function selectValues<Value>(name: string, list: string | undefined, allowed: readonly Value[]) {
+  if (list === undefined) return allowed;
+  return list.split(',').map((text) => {
+    const value = allowed.find((candidate) => String(candidate) === text);
+    if (value === undefined) throw new SetupError(`--${name} must be one of ${allowed.join(', ')}`);
+    return value;
+  });
+}
+
+/** Parses the arguments of `npm run screenshots` into a scenario pattern and its variants. */
+export function parseOptions(args: string[]) {
+  const { values } = parseArgs({
+    args,
+    options: {
+      scenario: { type: 'string', default: '' },
+      language: { type: 'string' },
+      theme: { type: 'string' },
+      width: { type: 'string', default: '390' },
+      height: { type: 'string' },
+      'large-text': { type: 'boolean', default: false },
+    },
+  });
+  const hasLargeText = values['large-text'];
+  const variants = selectValues('language', values.language, LANGUAGES).flatMap((language) =>
+    selectValues('theme', values.theme, THEMES).flatMap((colorScheme) =>
+      selectValues('width', values.width, WIDTHS).map((width) => ({
+        name: `${language}-${colorScheme}-${width}${hasLargeText ? '-large' : ''}`,
+        language,
+        colorScheme,
+        viewport: { width, height: Number(values.height ?? HEIGHT_BY_WIDTH[width]) },
+      })),
+    ),
+  );
+  return { scenarioPattern: new RegExp(values.scenario), variants, hasLargeText };
+}
