@@ -56,6 +56,8 @@ module.exports = defineConfig([
           })),
         },
       ],
+      // Flags the documented default imports of fast-check, dayjs and axios.
+      'import/no-named-as-default-member': 'off',
       'react-hooks/exhaustive-deps': 'error',
     },
   },

@@ -13,6 +13,8 @@ import {
   type AreaList,
   type DisplayNames,
 } from '../core/area';
+import { createId } from '../core/id';
+import type { AreaDraft } from '../core/places';
 import { useLanguage } from './language';
 import { useServices } from './services';
 import { useStoredValue, useWriteReporter } from './storedValue';
@@ -37,8 +39,8 @@ export function useAreaNames(): DisplayNames {
 }
 
 export interface AreaActions {
-  /** Saves `area` in place of `replaced` or of its duplicate, else as a new one, and shows it. */
-  saveArea(area: Area, replaced?: Area): void;
+  /** Saves `draft` in place of `replaced` or of its duplicate, else as a new one, and shows it. */
+  saveArea(draft: AreaDraft, replaced?: Area): void;
   selectArea(area: Area): void;
   setPrimaryArea(area: Area): void;
   removeArea(area: Area): void;
@@ -62,8 +64,12 @@ export function useAreaActions(): AreaActions {
   }
 
   return {
-    saveArea: (area, replaced) =>
-      storeAreaList(addArea({ areas, current, primary }, area, replaced)),
+    saveArea(draft, replaced) {
+      // Caches are keyed by the area's id, and a new tag alone leaves them valid.
+      const id = replaced?.label === draft.label ? replaced.id : createId();
+      const area = { ...draft, id, updatedAt: new Date().toISOString() };
+      storeAreaList(addArea({ areas, current, primary }, area, replaced));
+    },
     selectArea: (area) => storeAreaList({ areas, current: area, primary }),
     setPrimaryArea: (area) => storeAreaList({ areas, current, primary: area }),
     removeArea: (area) => storeAreaList(removeArea({ areas, current, primary }, area)),

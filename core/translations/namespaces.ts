@@ -1,4 +1,5 @@
 // Each export is one i18next namespace.
+export { area } from './area';
 export { common } from './common';
 export { session } from './session';
 export { settings } from './settings';

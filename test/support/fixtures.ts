@@ -22,3 +22,26 @@ export const gomtiNagar = {
   cityHi: 'लखनऊ',
   stateHi: 'उत्तर प्रदेश',
 };
+
+export const lucknowPlace = {
+  id: 'lucknow',
+  kind: 'city',
+  label: 'Lucknow',
+  labelHi: 'लखनऊ',
+  city: 'Lucknow',
+  cityHi: 'लखनऊ',
+  state: 'Uttar Pradesh',
+  stateHi: 'उत्तर प्रदेश',
+  lat: 26.8393,
+  lon: 80.9231,
+};
+
+export const gomtiNagarPlace = {
+  ...lucknowPlace,
+  id: 'gomti-nagar',
+  kind: 'neighbourhood',
+  label: 'Gomti Nagar',
+  labelHi: 'गोमती नगर',
+  lat: 26.8529,
+  lon: 81.0031,
+};
