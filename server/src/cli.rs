@@ -4,6 +4,7 @@ use clap::{Parser, Subcommand};
 
 use crate::accounts::{self, GrantModeratorArgs};
 use crate::config::Config;
+use crate::directory::{self, ImportArgs};
 use crate::{http, telemetry};
 
 #[derive(Parser)]
@@ -21,6 +22,8 @@ enum Command {
     ExportOpenapi,
     /// Give an account the moderator role, or remove it.
     GrantModerator(GrantModeratorArgs),
+    /// Load police stations, hospitals, fire stations and ambulance services from a file.
+    ImportDirectory(ImportArgs),
 }
 
 impl Cli {
@@ -33,6 +36,7 @@ impl Cli {
                 Ok(())
             }
             Command::GrantModerator(args) => accounts::grant_moderator(args).await,
+            Command::ImportDirectory(args) => directory::import_directory(args).await,
         }
     }
 }

@@ -5,6 +5,7 @@ pub mod cli;
 pub mod config;
 pub mod database;
 pub mod deletion;
+pub mod directory;
 pub mod error;
 pub mod extract;
 pub mod geo;

@@ -37,6 +37,9 @@ pub enum ErrorCode {
     InvalidImage,
     ImageTooLarge,
     ImageLimitReached,
+
+    // Directory
+    ContactLimitReached,
 }
 
 /// Why the value of one request field was rejected.

@@ -1,5 +1,4 @@
 use proptest::prelude::*;
-use proptest::test_runner::RngSeed;
 
 use super::*;
 
@@ -76,7 +75,7 @@ fn unquoted_delimiter_fails_the_cell_count_check() {
 }
 
 proptest! {
-    #![proptest_config(ProptestConfig { rng_seed: RngSeed::Fixed(1), ..ProptestConfig::default() })]
+    #![proptest_config(crate::text::build_seeded_config())]
 
     #[test]
     fn written_cells_are_read_back(
