@@ -13,6 +13,7 @@ pub mod http;
 pub mod jobs;
 pub mod language;
 pub mod moderation;
+pub mod news;
 pub mod places;
 pub mod posts;
 pub mod rate_limit;

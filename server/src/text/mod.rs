@@ -9,12 +9,14 @@ mod similarity;
 #[cfg(test)]
 mod tests;
 mod tokens;
+mod word_list;
 
 pub use initials::{parse_initials, spell_initials};
 pub use phrases::{PhraseIndex, PhraseMatch};
 pub use romanization::{build_consonant_skeleton, build_phonetic_key, romanize};
 pub use similarity::measure_similarity;
 pub use tokens::{LetterCase, Separator, Token, TokenizedText, is_devanagari, normalize};
+pub use word_list::{parse_word_list, split_phrases};
 
 /// The title and summary of a news item, tokenized once for every rule that reads them.
 #[derive(Debug, Clone)]

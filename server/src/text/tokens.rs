@@ -90,6 +90,19 @@ impl TokenizedText {
         &self.letters[self.tokens[span.start].bytes.start..self.tokens[span.end - 1].bytes.end]
     }
 
+    /// Whether the word at `index` began with a capital letter.
+    pub fn is_capitalized(&self, index: usize) -> bool {
+        self.tokens
+            .get(index)
+            .is_some_and(|token| matches!(token.case, LetterCase::Capitalized | LetterCase::Upper))
+    }
+
+    /// Whether the word at `index` begins with a digit.
+    pub fn is_number(&self, index: usize) -> bool {
+        self.get_word(index)
+            .starts_with(|character: char| character.is_ascii_digit())
+    }
+
     /// Returns the separator before the word at `index`; the end of the text is a stop.
     pub fn get_separator(&self, index: usize) -> Separator {
         self.tokens

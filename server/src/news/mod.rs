@@ -1,0 +1,5 @@
+//! Local news.
+
+pub mod relevance;
+pub mod story;
+pub mod topic;

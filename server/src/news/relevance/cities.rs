@@ -1,0 +1,235 @@
+//! Assigns a story to the cities where it happens.
+
+use super::desk::find_section_city;
+use super::evidence::Evidence;
+use super::lexicon::Meaning;
+use super::mentions::{Mention, Role};
+use crate::places::{City, LocalityKind};
+use crate::text::{AnalyzedText, build_phonetic_key, normalize};
+
+/// A story that names more cities is a round-up.
+const MAX_CITY_COUNT: usize = 3;
+/// The title says what the story is about, so its cues weigh more than the summary's.
+const TITLE_WEIGHT: i32 = 2;
+/// The initial score of a story in a city's feed, and of one with that city's desk prefix.
+const FEED_SCORE: i32 = 1;
+const DESK_SCORE: i32 = 3;
+/// Much national news is filed from cities of this size, so their dateline alone proves nothing.
+const MIN_BUREAU_POPULATION: u32 = 2_500_000;
+/// A city's own localities lie within this distance of its centre.
+const URBAN_RADIUS_KM: f64 = 25.0;
+
+/// Where an item was published.
+#[derive(Debug, Clone, Copy, Default)]
+pub struct Origin<'a> {
+    pub feed_city: Option<&'static City>,
+    pub feed_state: Option<&'a str>,
+    pub link: &'a str,
+}
+
+/// Returns the cities where the story happens; none for state, national and world news.
+pub fn find_cities(text: &AnalyzedText, origin: &Origin<'_>) -> Vec<&'static City> {
+    let story = Story {
+        title: Evidence::collect(&text.title),
+        summary: Evidence::collect(&text.summary),
+        feed_city: origin.feed_city,
+        feed_state: origin
+            .feed_city
+            .map(|city| city.state)
+            .or(origin.feed_state),
+    };
+    let cities = match story.find_desk(origin.link) {
+        Some(desk) => story.find_cities_from_desk(desk),
+        None => story.find_cities_from_text(),
+    };
+    let mut distinct = Vec::new();
+    for city in cities {
+        if !distinct.contains(&city) && distinct.len() < MAX_CITY_COUNT {
+            distinct.push(city);
+        }
+    }
+    distinct
+}
+
+/// The city that filed a story. It is the story's city unless the text says otherwise.
+#[derive(Clone, Copy)]
+struct Desk {
+    city: &'static City,
+    initial_score: i32,
+}
+
+struct Story<'a> {
+    title: Evidence<'a>,
+    summary: Evidence<'a>,
+    feed_city: Option<&'static City>,
+    feed_state: Option<&'a str>,
+}
+
+impl Story<'_> {
+    /// Takes the first of: the title's prefix, the dateline, the link's section, the feed's city.
+    fn find_desk(&self, link: &str) -> Option<Desk> {
+        let resolve_label = |evidence: &Evidence<'_>| self.resolve_name(evidence.label.as_ref()?);
+        let section = find_section_city(link, self.feed_state).or(self.feed_city);
+        let (city, initial_score) = match (resolve_label(&self.title), resolve_label(&self.summary))
+        {
+            (Some(city), _) => (city, DESK_SCORE),
+            (None, Some(city)) if Some(city) != section => {
+                (city, -i32::from(city.population >= MIN_BUREAU_POPULATION))
+            }
+            (None, _) => (section?, FEED_SCORE),
+        };
+        Some(Desk {
+            city,
+            initial_score,
+        })
+    }
+
+    fn find_cities_from_desk(&self, desk: Desk) -> Vec<&'static City> {
+        let home = desk.city;
+        let mut venues = self.list_other_cities(&self.title, home, Role::Venue);
+        let is_home_in_title = match self.title.get_role(home) {
+            Some(Role::Venue | Role::Plain | Role::Possessive) => true,
+            Some(Role::Origin) => venues.is_empty(),
+            Some(Role::Incidental) | None => false,
+        };
+        if is_home_in_title {
+            venues.insert(0, home);
+        }
+        if !venues.is_empty() {
+            return venues;
+        }
+
+        let has_neighbourhood =
+            |evidence: &Evidence<'_>| evidence.has_meaning(Meaning::Neighbourhood(home));
+        let is_home_in_summary = self.summary.get_role(home) >= Some(Role::Possessive)
+            || has_neighbourhood(&self.summary);
+        if !is_home_in_summary {
+            let weakest_role = if desk.initial_score == DESK_SCORE {
+                Role::Plain
+            } else {
+                Role::Possessive
+            };
+            let mut others = self.list_other_cities(&self.title, home, weakest_role);
+            if others.is_empty() && !has_neighbourhood(&self.title) {
+                others = self.list_other_cities(&self.summary, home, Role::Venue);
+            }
+            if !others.is_empty() {
+                return others;
+            }
+        }
+        let is_local = desk.initial_score + self.measure_locality(home) >= 0;
+        is_local.then_some(home).into_iter().collect()
+    }
+
+    /// Takes the strongest kind of evidence that the title, or else the summary, has.
+    fn find_cities_from_text(&self) -> Vec<&'static City> {
+        let title_venues = self.list_cities(&self.title, Role::Venue);
+        if !title_venues.is_empty() {
+            return title_venues;
+        }
+        let mut cities = [&self.title, &self.summary]
+            .into_iter()
+            .flat_map(|evidence| {
+                [
+                    self.list_cities(evidence, Role::Venue),
+                    self.list_cities(evidence, Role::Possessive),
+                    self.list_owners(evidence),
+                ]
+            })
+            .find(|cities| !cities.is_empty())
+            .unwrap_or_else(|| self.list_cities(&self.title, Role::Origin));
+        cities.retain(|city| self.measure_locality(city) > 0);
+        cities
+    }
+
+    fn measure_locality(&self, city: &'static City) -> i32 {
+        TITLE_WEIGHT * self.title.measure_locality(city) + self.summary.measure_locality(city)
+    }
+
+    fn has_meaning(&self, meaning: Meaning) -> bool {
+        self.title.has_meaning(meaning) || self.summary.has_meaning(meaning)
+    }
+
+    /// Returns the city that `mention` names, choosing among namesakes by feed and state.
+    fn resolve_name(&self, mention: &Mention) -> Option<&'static City> {
+        self.choose_city(mention.namesakes())
+    }
+
+    /// Returns the candidate with the most support, or the first of equals.
+    fn choose_city(
+        &self,
+        candidates: impl Iterator<Item = &'static City>,
+    ) -> Option<&'static City> {
+        candidates.min_by_key(|&city| {
+            (
+                Some(city) != self.feed_city,
+                !self.has_meaning(Meaning::City(city)),
+                !self.has_meaning(Meaning::State(city.state)),
+                Some(city.state) != self.feed_state,
+            )
+        })
+    }
+
+    fn list_cities(&self, evidence: &Evidence<'_>, weakest_role: Role) -> Vec<&'static City> {
+        let mentions = evidence.mentions.iter();
+        mentions
+            .filter(|mention| mention.role >= weakest_role)
+            .filter_map(|mention| self.resolve_name(mention))
+            .collect()
+    }
+
+    /// Lists the cities other than `home`, leaving out namesakes of its localities.
+    fn list_other_cities(
+        &self,
+        evidence: &Evidence<'_>,
+        home: &'static City,
+        weakest_role: Role,
+    ) -> Vec<&'static City> {
+        let mentions = evidence.mentions.iter();
+        mentions
+            .filter(|mention| mention.role >= weakest_role)
+            .filter_map(|mention| {
+                let city = self.resolve_name(mention).filter(|&city| city != home)?;
+                let is_home_town = mention.role == Role::Possessive && city.state != home.state;
+                let name = evidence.text.get_span(mention.span.clone());
+                (!is_home_town && !has_urban_locality(home, name)).then_some(city)
+            })
+            .collect()
+    }
+
+    /// Lists the cities whose landmarks or unique neighbourhoods `evidence` names.
+    fn list_owners(&self, evidence: &Evidence<'_>) -> Vec<&'static City> {
+        let mentions = evidence.label.iter().chain(&evidence.mentions);
+        mentions
+            .filter_map(|mention| {
+                let landmark_owner =
+                    self.choose_city(mention.meanings().filter_map(|meaning| match meaning {
+                        Meaning::Landmark(city) => Some(city),
+                        _ => None,
+                    }));
+                landmark_owner.or_else(|| find_sole_neighbourhood_owner(mention))
+            })
+            .collect()
+    }
+}
+
+fn find_sole_neighbourhood_owner(mention: &Mention) -> Option<&'static City> {
+    let Some(Meaning::Neighbourhood(city)) = mention.meanings().next() else {
+        return None;
+    };
+    let is_sole_meaning = mention
+        .meanings()
+        .all(|meaning| meaning == Meaning::Neighbourhood(city));
+    (is_sole_meaning && mention.role > Role::Incidental).then_some(city)
+}
+
+fn has_urban_locality(city: &City, name: &str) -> bool {
+    let key = build_phonetic_key(name);
+    city.localities()
+        .iter()
+        .filter(|locality| {
+            locality.kind != LocalityKind::Village
+                && locality.point.distance_km(city.point) <= URBAN_RADIUS_KM
+        })
+        .any(|locality| build_phonetic_key(&normalize(locality.name)) == key)
+}

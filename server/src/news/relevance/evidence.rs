@@ -1,0 +1,86 @@
+//! Collects what a title or a summary says about the story's location.
+
+use super::desk::find_label;
+use super::lexicon::Meaning;
+use super::mentions::{Mention, Role, find_mentions, has_other_sense};
+use crate::places::City;
+use crate::text::TokenizedText;
+
+/// The score of naming the city, or one of its landmarks or neighbourhoods.
+const PLACE_SCORE: i32 = 3;
+/// Local cues are common in every kind of story, so their total is capped.
+const MAX_LOCAL_CUE_SCORE: i32 = 3;
+
+/// The mentions of a title or a summary, with its desk prefix or dateline set apart.
+pub struct Evidence<'a> {
+    pub text: &'a TokenizedText,
+    pub label: Option<Mention>,
+    pub mentions: Vec<Mention>,
+}
+
+impl<'a> Evidence<'a> {
+    pub fn collect(text: &'a TokenizedText) -> Self {
+        let mut mentions = find_mentions(text);
+        let label = find_label(text, &mentions).map(|index| mentions.remove(index));
+        mentions.retain(|mention| mention.is_cue() || !has_other_sense(text, &mention.span));
+        Self {
+            text,
+            label,
+            mentions,
+        }
+    }
+
+    /// Whether any mention, the label included, has `meaning`.
+    pub fn has_meaning(&self, meaning: Meaning) -> bool {
+        let mut mentions = self.label.iter().chain(&self.mentions);
+        mentions.any(|mention| mention.meanings().any(|other| other == meaning))
+    }
+
+    /// Returns the strongest role in which `city` or one of its landmarks is named.
+    pub fn get_role(&self, city: &'static City) -> Option<Role> {
+        let roles = self.mentions.iter().flat_map(|mention| {
+            mention.meanings().filter_map(|meaning| match meaning {
+                Meaning::City(named) if named == city => Some(mention.role),
+                Meaning::Landmark(owner) if owner == city => Some(mention.role.max(Role::Plain)),
+                _ => None,
+            })
+        });
+        roles.max()
+    }
+
+    /// Returns how local to `city` the text is; state, national and world news is negative.
+    pub fn measure_locality(&self, city: &'static City) -> i32 {
+        let (mut local_score, mut wide_score) = (0, 0);
+        for mention in &self.mentions {
+            let score = score_mention(mention, city);
+            local_score += score.max(0);
+            wide_score += score.min(0);
+        }
+        let has_state_label = self
+            .label
+            .as_ref()
+            .is_some_and(|label| !label.is_city() && score_mention(label, city) < 0);
+        let names_place = self.get_role(city) >= Some(Role::Possessive)
+            || self.has_meaning(Meaning::Neighbourhood(city));
+        local_score.min(MAX_LOCAL_CUE_SCORE) + wide_score - i32::from(has_state_label)
+            + PLACE_SCORE * i32::from(names_place)
+    }
+}
+
+fn score_mention(mention: &Mention, city: &City) -> i32 {
+    if mention.is_city() {
+        return 0;
+    }
+    let scores = mention
+        .meanings()
+        .map(|meaning| match (meaning, mention.role) {
+            (Meaning::Cue(score), _) => score,
+            (Meaning::State(_) | Meaning::Foreign, Role::Incidental) => 0,
+            (Meaning::State(state), _) if state == city.state => -2,
+            (Meaning::State(_) | Meaning::Foreign, Role::Venue) => -3,
+            (Meaning::State(_) | Meaning::Foreign, Role::Plain) => -2,
+            (Meaning::State(_) | Meaning::Foreign, _) => -1,
+            _ => 0,
+        });
+    scores.max().unwrap_or(0)
+}

@@ -1,0 +1,93 @@
+//! Compares two reports.
+
+use chrono::{DateTime, Utc};
+
+use super::STORY_WINDOW;
+use super::terms::{Term, TermId, TermKind, extract_terms};
+use crate::places::City;
+use crate::text::AnalyzedText;
+
+/// The least share of their titles' weight that two publishers' reports of one event have in common.
+const MIN_OVERLAP: f32 = 0.55;
+/// A publisher rarely reports one event twice, but often runs similar titles on different events.
+const MIN_SAME_PUBLISHER_OVERLAP: f32 = 0.9;
+
+/// One publisher's report, reduced to what identifies its event.
+#[derive(Debug)]
+pub struct Report {
+    title: Vec<Term>,
+    summary: Vec<Term>,
+    publisher: String,
+    published_at: DateTime<Utc>,
+}
+
+impl Report {
+    pub fn new(
+        text: &AnalyzedText,
+        city: &City,
+        publisher: &str,
+        published_at: DateTime<Utc>,
+    ) -> Self {
+        Self {
+            title: extract_terms(&text.title, city),
+            summary: extract_terms(&text.summary, city),
+            publisher: publisher.to_owned(),
+            published_at,
+        }
+    }
+
+    /// The terms by which a later report finds this one.
+    pub(super) fn search_terms(&self) -> impl Iterator<Item = TermId> {
+        let terms = self
+            .title
+            .iter()
+            .filter(|term| term.kind != TermKind::Common);
+        terms.map(|term| term.id)
+    }
+
+    /// Returns the overlap of the reports, from 0 to 1, if they describe the same event.
+    pub(super) fn score_match(&self, other: &Self) -> Option<f32> {
+        let overlap = (self.measure_coverage(other) + other.measure_coverage(self)) / 2.0;
+        let min_overlap = if self.publisher == other.publisher {
+            MIN_SAME_PUBLISHER_OVERLAP
+        } else {
+            MIN_OVERLAP
+        };
+        let is_match = overlap >= min_overlap
+            && (self.published_at - other.published_at).abs() <= STORY_WINDOW
+            && !self.has_conflict(other, TermKind::Location);
+        is_match.then_some(overlap)
+    }
+
+    fn contains(&self, id: TermId) -> bool {
+        self.title
+            .iter()
+            .chain(&self.summary)
+            .any(|term| term.id == id)
+    }
+
+    /// Returns the share of this title's weight that `other` contains.
+    fn measure_coverage(&self, other: &Self) -> f32 {
+        let shared = self.title.iter().filter(|term| other.contains(term.id));
+        shared.map(get_weight).sum::<f32>() / self.title.iter().map(get_weight).sum::<f32>()
+    }
+
+    /// Whether each title has a term of `kind` that the other report lacks.
+    fn has_conflict(&self, other: &Self, kind: TermKind) -> bool {
+        let has_own_term = |report: &Self, other: &Self| {
+            report
+                .title
+                .iter()
+                .any(|term| term.kind == kind && !other.contains(term.id))
+        };
+        has_own_term(self, other) && has_own_term(other, self)
+    }
+}
+
+fn get_weight(term: &Term) -> f32 {
+    match term.kind {
+        TermKind::Common => 0.3,
+        TermKind::Event | TermKind::Actor | TermKind::Number | TermKind::Rare => 1.0,
+        TermKind::Location => 1.5,
+    }
+}

@@ -1,0 +1,119 @@
+//! Reduces a title or a summary to terms. The vocabulary is in `data/news/story-words.txt`.
+
+use std::hash::{BuildHasher, BuildHasherDefault, DefaultHasher};
+use std::sync::LazyLock;
+
+use crate::places::City;
+use crate::text::{PhraseIndex, TokenizedText, parse_word_list};
+
+const STORY_WORDS: &str = include_str!("../../../data/news/story-words.txt");
+
+/// Inflections, longest first in each language.
+const SUFFIXES: [&str; 13] = [
+    "ing",
+    "ed",
+    "es",
+    "s",
+    "e",
+    "ियों",
+    "ियां",
+    "ों",
+    "ें",
+    "ा",
+    "े",
+    "ी",
+    "ि",
+];
+const MIN_STEM_LENGTH: usize = 3;
+
+/// The hash of a stem or a concept.
+pub type TermId = u64;
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum TermKind {
+    Common,
+    Event,
+    Actor,
+    Number,
+    /// A word that the vocabulary lacks.
+    Rare,
+    /// A rare word that names where the event happened.
+    Location,
+}
+
+#[derive(Debug, Clone, Copy)]
+pub struct Term {
+    pub id: TermId,
+    pub kind: TermKind,
+}
+
+/// Maps a phrase to its term, or to `None` for a stop word.
+static VOCABULARY: LazyLock<PhraseIndex<Option<Term>>> = LazyLock::new(|| {
+    let mut index = PhraseIndex::default();
+    for (key, phrases) in parse_word_list(STORY_WORDS) {
+        for &phrase in &phrases {
+            let term = match key {
+                "stop" => None,
+                "common" => Some(Term::new(phrase, TermKind::Common)),
+                "event" => Some(Term::new(phrases[0], TermKind::Event)),
+                "actor" => Some(Term::new(phrases[0], TermKind::Actor)),
+                _ if key.parse::<u32>().is_ok() => Some(Term::new(key, TermKind::Number)),
+                _ => panic!("unknown class in story-words.txt: {key}"),
+            };
+            index.insert(phrase, term);
+        }
+    }
+    index
+});
+
+impl Term {
+    fn new(stem: &str, kind: TermKind) -> Self {
+        Self {
+            id: BuildHasherDefault::<DefaultHasher>::default().hash_one(stem),
+            kind,
+        }
+    }
+}
+
+/// Returns the distinct terms of `text`, without the name of `city`, which all reports share.
+pub fn extract_terms(text: &TokenizedText, city: &City) -> Vec<Term> {
+    let mut terms: Vec<Term> = Vec::new();
+    let mut index = 0;
+    while index < text.len() {
+        let (term, end) = match VOCABULARY.find_at(text, index) {
+            Some(found) => (found.values[0], found.span.end),
+            None => (build_rare_term(text, index, city), index + 1),
+        };
+        terms.extend(term.filter(|term| terms.iter().all(|other| other.id != term.id)));
+        index = end;
+    }
+    terms
+}
+
+fn build_rare_term(text: &TokenizedText, index: usize, city: &City) -> Option<Term> {
+    let word = text.get_word(index);
+    if text.is_number(index) {
+        return Some(Term::new(word, TermKind::Number));
+    }
+    if city.names().any(|name| name.eq_ignore_ascii_case(word)) {
+        return None;
+    }
+    let is_location = (text.is_capitalized(index)
+        && index > 0
+        && ["in", "at", "near", "on", "s"].contains(&text.get_word(index - 1)))
+        || ["में", "पर"].contains(&text.get_word(index + 1));
+    let kind = if is_location {
+        TermKind::Location
+    } else {
+        TermKind::Rare
+    };
+    Some(Term::new(strip_suffix(word), kind))
+}
+
+fn strip_suffix(word: &str) -> &str {
+    SUFFIXES
+        .iter()
+        .filter_map(|suffix| word.strip_suffix(suffix))
+        .find(|stem| stem.chars().count() >= MIN_STEM_LENGTH)
+        .unwrap_or(word)
+}
