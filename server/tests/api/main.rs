@@ -6,6 +6,8 @@ mod directory;
 mod directory_import;
 mod google_sign_in;
 mod http;
+mod moderation;
 mod places;
+mod posts;
 mod rate_limits;
 mod support;

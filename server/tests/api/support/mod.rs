@@ -4,6 +4,7 @@ mod app;
 mod assertions;
 mod clock;
 pub mod google;
+pub mod posts;
 
 pub use self::app::TestApp;
 pub use self::app::TestUser;

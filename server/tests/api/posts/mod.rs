@@ -1,0 +1,5 @@
+mod businesses;
+mod detail;
+mod editing;
+mod images;
+mod nearby;
