@@ -37,6 +37,9 @@ const maxFontScales: Partial<Record<TextVariant, number>> = {
   tab: 1.1,
 };
 
+// These variants are centred in a pill or beside an icon, where Devanagari would sit too high.
+const centredVariants: TextVariant[] = ['control', 'chip', 'tab', 'eyebrow'];
+
 function extractText(node: ReactNode): string {
   return Children.toArray(node)
     .map((child) => {
@@ -58,10 +61,14 @@ export function Text({ variant = 'body', color, weight, align, style, ...props }
         getFontStyle(variant, script, weight),
         { color: palette[color ?? defaultColors[variant] ?? 'heading'], textAlign: align },
         variant === 'eyebrow' && styles.uppercase,
+        script === 'devanagari' && centredVariants.includes(variant) && styles.lowered,
         style,
       ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ uppercase: { textTransform: 'uppercase' } });
+const styles = StyleSheet.create({
+  uppercase: { textTransform: 'uppercase' },
+  lowered: { top: 1 },
+});

@@ -12,10 +12,10 @@ import { Card } from '../Card';
 import { SectionHeader } from '../SectionHeader';
 import { Text } from '../Text';
 
-const CELL_WIDTH = 56;
+const CELL_WIDTH = 54;
 const CELL_HEIGHT = 108;
-const WARMEST_Y = 56;
-const COLDEST_Y = 88;
+const WARMEST_Y = 54;
+const COLDEST_Y = 94;
 /** A smaller range is not stretched to the full height, so a flat day looks flat. */
 const MIN_RANGE_C = 6;
 

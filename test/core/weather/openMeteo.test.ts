@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { RequestError } from '../../../core/http';
 import { DAY_MS, getIstDate, HOUR_MS, MINUTE_MS } from '../../../core/time';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { CPCB_AQI_SCALE, findBand, US_AQI_SCALE, UV_SCALE } from '../../../core/weather/bands';
 import { getCondition } from '../../../core/weather/condition';
