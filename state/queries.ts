@@ -22,6 +22,25 @@ interface PersistedQueryOptions<Data> extends QueryOptions<Data> {
   load: (signal: AbortSignal, cached: Tagged<Data> | null) => Promise<Tagged<Data>>;
 }
 
+/** The stored copy of a query's last result. Without `storageKey` nothing is stored. */
+export function useResultCache<Data>(
+  storageKey: StorageKey | undefined,
+  isValid: (value: unknown) => value is Data,
+) {
+  const { storage } = useServices();
+  const definition = storageKey && defineCacheEntry(storageKey, isValid);
+  return {
+    read: () => (definition ? storage.read(definition) : null),
+    write({ data, etag }: Tagged<Data>, signal: AbortSignal) {
+      // Signing out aborts every query; a late response must not refill the cleared storage.
+      if (!definition || signal.aborted) return;
+      storage
+        .write(definition, { data, etag, fetchedAt: Date.now() })
+        .catch((error: unknown) => console.warn(`Could not cache ${storageKey}`, error));
+    },
+  };
+}
+
 /** A query that starts from its last stored result, however old, and stores each new one. */
 export function usePersistedQuery<Data>({
   queryKey,
@@ -30,24 +49,16 @@ export function usePersistedQuery<Data>({
   load,
   ...options
 }: PersistedQueryOptions<Data>): UseQueryResult<Data> {
-  const { storage } = useServices();
-  const definition = storageKey && defineCacheEntry(storageKey, isValid);
-  const readEntry = () => (definition ? storage.read(definition) : null);
-
+  const cache = useResultCache(storageKey, isValid);
   return useQuery({
     ...options,
     queryKey: [...queryKey, storageKey],
-    initialData: () => readEntry()?.data,
-    initialDataUpdatedAt: () => readEntry()?.fetchedAt,
+    initialData: () => cache.read()?.data,
+    initialDataUpdatedAt: () => cache.read()?.fetchedAt,
     queryFn: async ({ signal }) => {
-      const { data, etag } = await load(signal, readEntry());
-      // Signing out aborts every query; a late response must not refill the cleared storage.
-      if (definition && !signal.aborted) {
-        storage
-          .write(definition, { data, etag, fetchedAt: Date.now() })
-          .catch((error: unknown) => console.warn(`Could not cache ${storageKey}`, error));
-      }
-      return data;
+      const result = await load(signal, cache.read());
+      cache.write(result, signal);
+      return result.data;
     },
   });
 }

@@ -5,3 +5,4 @@ export { session } from './session';
 export { settings } from './settings';
 export { welcome } from './welcome';
 export { weather } from './weather';
+export { posts } from './posts';
