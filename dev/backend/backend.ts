@@ -76,6 +76,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const runCommand = (...commandArguments: string[]) =>
     runServerCommand(commandArguments, environment);
 
+  await runCommand('poll-feeds');
   const stopServer = await startServer(serverUrl, environment, options.onLogLine);
 
   const createApi = (token: string | null) => new ApiClient({ http, baseUrl: serverUrl, token });

@@ -5,6 +5,7 @@ use clap::{Parser, Subcommand};
 use crate::accounts::{self, GrantModeratorArgs};
 use crate::config::Config;
 use crate::directory::{self, ImportArgs};
+use crate::news::{self, PollFeedsArgs};
 use crate::{http, telemetry};
 
 #[derive(Parser)]
@@ -18,6 +19,8 @@ pub struct Cli {
 enum Command {
     /// Serve the HTTP API and run the background jobs.
     Serve(Box<Config>),
+    /// Poll every feed once, then exit.
+    PollFeeds(PollFeedsArgs),
     /// Print the OpenAPI document.
     ExportOpenapi,
     /// Give an account the moderator role, or remove it.
@@ -31,6 +34,7 @@ impl Cli {
         telemetry::init_logging();
         match self.command {
             Command::Serve(config) => http::serve(*config).await,
+            Command::PollFeeds(args) => news::poll_all_feeds(args).await,
             Command::ExportOpenapi => {
                 println!("{:#}", http::build_openapi_document()?);
                 Ok(())

@@ -8,6 +8,7 @@ use ipnet::IpNet;
 
 use crate::accounts::GoogleConfig;
 use crate::database::DatabaseConfig;
+use crate::news::FeedConfig;
 use crate::posts::ImageConfig;
 
 #[derive(Debug, Clone, Parser)]
@@ -36,6 +37,9 @@ pub struct Config {
 
     #[command(flatten)]
     pub images: ImageConfig,
+
+    #[command(flatten)]
+    pub feeds: FeedConfig,
 }
 
 fn parse_network(text: &str) -> Result<IpNet, String> {

@@ -11,7 +11,7 @@ use tokio::task::JoinSet;
 use tokio::time::MissedTickBehavior;
 
 use crate::state::AppState;
-use crate::{accounts, posts, rate_limit};
+use crate::{accounts, news, posts, rate_limit};
 
 fn list_jobs() -> Vec<Job> {
     vec![
@@ -32,6 +32,17 @@ fn list_jobs() -> Vec<Job> {
             Duration::from_hours(1),
             posts::remove_abandoned_images,
         ),
+        Job::new(
+            "poll_due_feeds",
+            Duration::from_secs(10),
+            news::poll_due_feeds,
+        ),
+        Job::new(
+            "group_new_headlines",
+            Duration::from_secs(2),
+            news::group_new_headlines,
+        ),
+        Job::new("prune_news", Duration::from_hours(1), news::prune_news),
     ]
 }
 

@@ -7,6 +7,7 @@ use sqlx::PgPool;
 
 use crate::accounts::{GoogleVerifier, SessionStore};
 use crate::config::Config;
+use crate::news::{HeadlineCache, Poller};
 use crate::posts::ImageStore;
 use crate::rate_limit::RateLimits;
 use crate::time::Clock;
@@ -23,6 +24,8 @@ pub struct SharedState {
     pub google_verifier: GoogleVerifier,
     pub sessions: SessionStore,
     pub images: ImageStore,
+    pub poller: Poller,
+    pub headline_cache: HeadlineCache,
 }
 
 impl AppState {
@@ -32,6 +35,8 @@ impl AppState {
             google_verifier: GoogleVerifier::new(&config.google)?,
             sessions: SessionStore::new(pool.clone()),
             images: ImageStore::new(&config.images)?,
+            poller: Poller::new(&config.feeds, pool.clone(), clock.clone())?,
+            headline_cache: HeadlineCache::new(pool.clone()),
             config,
             pool,
             clock,

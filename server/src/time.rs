@@ -1,8 +1,11 @@
 //! The clock, and calendar days in Indian Standard Time (a fixed +05:30 offset).
 
-use chrono::{DateTime, NaiveDate, NaiveDateTime, NaiveTime, TimeDelta, Utc};
+use chrono::{DateTime, FixedOffset, NaiveDate, NaiveDateTime, NaiveTime, TimeDelta, Utc};
 
-const IST_OFFSET: TimeDelta = TimeDelta::minutes(5 * 60 + 30);
+const IST_OFFSET_SECONDS: i32 = (5 * 60 + 30) * 60;
+const IST_OFFSET: TimeDelta = TimeDelta::seconds(IST_OFFSET_SECONDS as i64);
+pub const IST: FixedOffset =
+    FixedOffset::east_opt(IST_OFFSET_SECONDS).expect("the offset is under a day");
 
 /// The source of the current time. Queries take it as a parameter instead of calling SQL's `now()`.
 pub trait Clock: Send + Sync {

@@ -25,6 +25,7 @@ pub(super) fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::posts::build_router())
         .merge(crate::moderation::build_router())
         .merge(crate::directory::build_router())
+        .merge(crate::news::build_router())
 }
 
 pub fn build_router(state: AppState) -> Router {

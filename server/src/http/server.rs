@@ -34,6 +34,7 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
         });
 
     std::thread::spawn(crate::places::warm_up);
+    std::thread::spawn(crate::news::relevance::warm_up);
     let mut jobs = jobs::spawn_jobs(&state);
     let service = build_router(state.clone()).into_make_service_with_connect_info::<SocketAddr>();
     axum::serve(listener, service)

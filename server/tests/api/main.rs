@@ -7,6 +7,7 @@ mod directory_import;
 mod google_sign_in;
 mod http;
 mod moderation;
+mod news;
 mod places;
 mod posts;
 mod rate_limits;

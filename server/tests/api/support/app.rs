@@ -42,6 +42,7 @@ impl TestApp {
         let mut config = Config::parse_from([
             "serve",
             "--database-url=unused",
+            "--feed-catalog-path=tests/fixtures/empty-feed-catalog.csv",
             "--rate-limit-per-minute=100000",
             &format!("--google-client-ids={CLIENT_ID}"),
             &format!("--google-jwks-url={}", google.uri()),

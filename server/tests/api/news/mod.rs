@@ -1,0 +1,5 @@
+mod command;
+mod headlines;
+mod ingest;
+mod polling;
+pub mod support;
