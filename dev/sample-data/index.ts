@@ -1,5 +1,6 @@
 import type { Account, Backend } from '../backend/backend';
 import { testLogins } from '../testLogins';
+import { seedPosts } from './posts';
 
 export interface SampleDataContext {
   backend: Backend;
@@ -10,7 +11,7 @@ export interface SampleDataContext {
 }
 
 /** Each seeder goes through the real API, and adds nothing when its data is already there. */
-const seeders: ((context: SampleDataContext) => Promise<void>)[] = [];
+const seeders: ((context: SampleDataContext) => Promise<void>)[] = [seedPosts];
 
 /** Creates the owner and moderator test logins and every feature's sample data. */
 export async function seedSampleData(backend: Backend): Promise<SampleDataContext> {
