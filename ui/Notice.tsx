@@ -13,12 +13,18 @@ interface NoticeProps {
   testID?: string;
 }
 
+// A light tint alone barely separates from the cream page.
+const BORDER_ALPHA_HEX = '24';
+
 /** An inline message on a tint. The `danger` tone is announced as an alert. */
 export function Notice({ message, tone = 'notice', icon, action, testID }: NoticeProps) {
   const { text, tint } = useAppTheme().palette.tones[tone];
   const isError = tone === 'danger';
   return (
-    <View testID={testID} style={[styles.notice, { backgroundColor: tint }]}>
+    <View
+      testID={testID}
+      style={[styles.notice, { backgroundColor: tint, borderColor: `${text}${BORDER_ALPHA_HEX}` }]}
+    >
       <Icon
         name={icon ?? (isError ? 'warningCircle' : 'info')}
         size={17}
@@ -52,8 +58,9 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: 14,
     borderRadius: radius.tile,
+    borderWidth: 1,
   },
-  message: { flex: 1, paddingVertical: 10 },
+  message: { flex: 1, paddingVertical: 9 },
   action: {
     justifyContent: 'center',
     minWidth: size.touchTarget,

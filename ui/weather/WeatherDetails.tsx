@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { isConnectionError } from '../../core/http';
 import { isSameIstDay } from '../../core/time';
 import { getUpcomingHours } from '../../core/weather/snapshot';
 import type { Weather } from '../../state/weather';
@@ -25,7 +26,7 @@ function CurrentConditions({ weather }: { weather: Weather }) {
   return (
     <ErrorCard
       title={t('unavailable')}
-      message={t('unavailableHint')}
+      message={isConnectionError(forecastQuery.error) ? undefined : t('unavailableHint')}
       onRetry={() => void weather.refresh()}
     />
   );

@@ -25,7 +25,7 @@ export function WeatherScreen() {
   const retry = { label: t('common:retry'), onPress: () => void refresh() };
 
   function renderNotice() {
-    if (isOffline) return <OfflineBanner savedTime={time} />;
+    if (isOffline) return <OfflineBanner isOffline savedAt={snapshot?.fetchedAt ?? null} />;
     if (time && forecastQuery.isRefetchError) {
       return <Notice message={t('refreshFailed', { time })} action={retry} />;
     }
