@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useUser } from '../../state/session';
+import { NewsSettingsGroup } from '../../ui/news/NewsSettingsGroup';
 import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
 import { AppearanceRow, AreaRow, LanguageRow } from '../../ui/settings/PreferenceRows';
@@ -19,6 +20,7 @@ export default function SettingsRoute() {
         <AppearanceRow />
         <TemperatureUnitRow />
       </RowGroup>
+      <NewsSettingsGroup />
       <RowGroup title={t('groups.account')}>
         <SignOutRow />
       </RowGroup>

@@ -1,8 +1,9 @@
 // Each export is one i18next namespace.
 export { area } from './area';
 export { common } from './common';
+export { news } from './news';
+export { posts } from './posts';
 export { session } from './session';
 export { settings } from './settings';
-export { welcome } from './welcome';
 export { weather } from './weather';
-export { posts } from './posts';
+export { welcome } from './welcome';

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { HomeOfflineBanner } from '../../../ui/home/HomeOfflineBanner';
 import { HomeTopBar } from '../../../ui/home/HomeTopBar';
+import { TopStoriesCard } from '../../../ui/news/TopStoriesCard';
 import { Screen } from '../../../ui/Screen';
 import { WeatherStrip } from '../../../ui/weather/WeatherStrip';
 
@@ -16,6 +17,7 @@ export default function HomeRoute() {
     >
       <HomeOfflineBanner />
       <WeatherStrip />
+      <TopStoriesCard />
     </Screen>
   );
 }

@@ -1,11 +1,1 @@
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '../../../ui/Screen';
-import { SettingsButton, TopBar } from '../../../ui/TopBar';
-
-export default function NewsRoute() {
-  const { t } = useTranslation();
-  return (
-    <Screen header={<TopBar title={t('tabs.news')} actions={<SettingsButton />} />}>{null}</Screen>
-  );
-}
+export { NewsScreen as default } from '../../../ui/news/NewsScreen';

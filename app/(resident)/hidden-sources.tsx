@@ -1,0 +1,1 @@
+export { HiddenSourcesScreen as default } from '../../ui/news/HiddenSourcesScreen';

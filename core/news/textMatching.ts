@@ -1,0 +1,48 @@
+/** Accents, the nukta and zero-width characters, which publishers use inconsistently. */
+const IGNORED_MARKS = /[\u0300-\u036f]|\u093c|[\u200b-\u200d]/g;
+/** The chandrabindu, and a half nasal before a stop: both are also written as the anusvara. */
+const NASAL_SPELLINGS = /\u0901|[ङञणनम]\u094d(?=[क-घच-झट-ढत-धप-भस])/g;
+const ANUSVARA = '\u0902';
+const DEVANAGARI_DIGITS = '०१२३४५६७८९';
+const SEPARATORS = /[^a-z0-9\u0900-\u0963]+/g;
+/** English and Hindi plural endings, in normalized spelling. */
+const PLURAL_ENDING = '(?:s|es|ों|ें|ओं|एं)?';
+
+/** Reduces English or Hindi text to lower-case words separated by single spaces. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(IGNORED_MARKS, '')
+    .replace(NASAL_SPELLINGS, ANUSVARA)
+    .replace(/[०-९]/g, (digit) => String(DEVANAGARI_DIGITS.indexOf(digit)))
+    .replace(SEPARATORS, ' ')
+    .trim();
+}
+
+/** Matches the normalized `phrase` at the start of a word, however its parts are spaced. */
+function buildPhrasePattern(phrase: string): string {
+  return `(?:^| )${[...phrase.replaceAll(' ', '')].join(' ?')}`;
+}
+
+export type TextMatcher = (text: string) => boolean;
+
+/** Matches text in which `query`, or each of its words, starts a word. */
+export function createSearchMatcher(query: string): TextMatcher {
+  const phrase = normalizeText(query);
+  if (phrase === '') return () => false;
+  const phrasePattern = new RegExp(buildPhrasePattern(phrase));
+  const wordPatterns = phrase.split(' ').map((word) => new RegExp(buildPhrasePattern(word)));
+  return (text) => {
+    const normalized = normalizeText(text);
+    return phrasePattern.test(normalized) || wordPatterns.every((word) => word.test(normalized));
+  };
+}
+
+/** Matches text that contains one of `phrases` as whole words, or its plural. */
+export function createWordMatcher(phrases: readonly string[]): TextMatcher {
+  const patterns = phrases.map(normalizeText).filter(Boolean).map(buildPhrasePattern);
+  if (patterns.length === 0) return () => false;
+  const pattern = new RegExp(`(?:${patterns.join('|')})${PLURAL_ENDING}(?: |$)`);
+  return (text) => pattern.test(normalizeText(text));
+}

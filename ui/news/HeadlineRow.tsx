@@ -1,0 +1,102 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Headline, Topic } from '../../core/news/stories';
+import { formatRelativeTime } from '../../core/time';
+import { useLanguage } from '../../state/language';
+import { useOpenArticle } from '../../state/news/openArticle';
+import { useIsRead } from '../../state/news/readState';
+import { spacing, type TextVariant } from '../../theme';
+import { Chip } from '../Chip';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { TopicTile } from './TopicTile';
+
+/** A headline with the reports that share its read state. */
+export interface HeadlineSelection {
+  headline: Headline;
+  reports: Headline[];
+}
+
+interface HeadlineRowProps extends HeadlineSelection {
+  now: number;
+  variant: Extract<TextVariant, 'lead' | 'headline' | 'control'>;
+  topic?: Topic | null;
+  onLongPress: (selection: HeadlineSelection) => void;
+}
+
+/** A title with its scope, source and time. Pressing it opens the article. */
+export function HeadlineRow({
+  headline,
+  reports,
+  now,
+  variant,
+  topic,
+  onLongPress,
+}: HeadlineRowProps) {
+  const { t } = useTranslation('news');
+  const openArticle = useOpenArticle();
+  const isRead = useIsRead(reports);
+  const { title, scope, sourceName, publishedAt } = headline;
+  const time = formatRelativeTime(publishedAt, now, useLanguage());
+  const scopeLabel = t(`filters.${scope}`);
+  const details = [
+    topic && t(`topics.${topic}`),
+    scopeLabel,
+    sourceName,
+    time,
+    isRead && t('read'),
+  ];
+
+  function showActions() {
+    void impactAsync(ImpactFeedbackStyle.Light);
+    onLongPress({ headline, reports });
+  }
+
+  return (
+    <Touchable
+      testID="headline"
+      aria-label={[title, ...details].filter(Boolean).join(', ')}
+      accessibilityActions={[{ name: 'longpress', label: t('moreActions') }]}
+      onAccessibilityAction={showActions}
+      onPress={() => openArticle(headline)}
+      onLongPress={showActions}
+      style={styles.row}
+    >
+      <View style={styles.titleLine}>
+        <Text variant={variant} color={isRead ? 'muted' : 'heading'} style={styles.title}>
+          {title}
+        </Text>
+        {topic && <TopicTile topic={topic} />}
+      </View>
+      <View style={styles.details}>
+        <Chip
+          testID="scope-chip"
+          label={scopeLabel}
+          tone={scope === 'city' ? 'neutral' : 'accent'}
+          icon={scope === 'city' ? 'buildings' : 'mapPin'}
+        />
+        <Text variant="caption" style={styles.byline}>
+          {`${sourceName} · ${time.replaceAll(' ', NO_BREAK_SPACE)}`}
+        </Text>
+        {/* Always laid out, so that reading a story cannot change the row's height. */}
+        <View style={!isRead && styles.invisible}>
+          <Icon name="check" size={13} color="muted" weight="bold" />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const NO_BREAK_SPACE = '\u00a0';
+
+const styles = StyleSheet.create({
+  row: { gap: 6, paddingVertical: spacing.md },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  title: { flex: 1 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  byline: { flexShrink: 1 },
+  invisible: { opacity: 0 },
+});

@@ -1,0 +1,118 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { StoryFilter } from '../../core/news/stories';
+import { formatRelativeTime, formatTimestamp } from '../../core/time';
+import { useArea, useAreaNames } from '../../state/area';
+import { useLanguage } from '../../state/language';
+import { hasNeighbourhood, type Headlines } from '../../state/news/headlines';
+import { useOfflineStatus } from '../../state/queries';
+import { spacing } from '../../theme';
+import type { IconName } from '../Icon';
+import { OfflineBanner } from '../OfflineBanner';
+import { PillSwitcher } from '../PillSwitcher';
+import { RoundButton } from '../RoundButton';
+import { SearchField } from '../SearchField';
+import { Text } from '../Text';
+import { SettingsButton, TopBar } from '../TopBar';
+import { OtherLanguageNotice } from './OtherLanguageNotice';
+
+const MAX_SEARCH_LENGTH = 80;
+
+const filterOptions: { value: StoryFilter; icon?: IconName; isScope?: boolean }[] = [
+  { value: 'all' },
+  { value: 'neighbourhood', icon: 'mapPin', isScope: true },
+  { value: 'city', icon: 'buildings', isScope: true },
+  { value: 'updates', icon: 'megaphone' },
+];
+
+interface NewsHeaderProps {
+  headlines: Headlines;
+  filter: StoryFilter;
+  onFilterChange: (filter: StoryFilter) => void;
+  /** Null while the search field is closed. */
+  searchText: string | null;
+  onSearchTextChange: (text: string | null) => void;
+}
+
+/** Stays on one line, so that a refresh cannot change the header's height. */
+function Caption({ headlines: { query, now } }: { headlines: Headlines }) {
+  const { t } = useTranslation('news');
+  const time = formatRelativeTime(query.dataUpdatedAt, now, useLanguage());
+  return (
+    <View style={styles.caption}>
+      <Text variant="caption" numberOfLines={1} style={styles.areaName}>
+        {useAreaNames().full}
+      </Text>
+      {query.data && (
+        <Text variant="caption" numberOfLines={1} style={styles.age}>
+          {`· ${t('updated', { time })}`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function NewsHeader({
+  headlines,
+  filter,
+  onFilterChange,
+  searchText,
+  onSearchTextChange,
+}: NewsHeaderProps) {
+  const { t } = useTranslation('news');
+  const language = useLanguage();
+  const hasScopes = hasNeighbourhood(useArea());
+  const { isOffline, savedAt } = useOfflineStatus([headlines.query]);
+  const isSearching = searchText !== null;
+  const options = filterOptions
+    .filter(({ isScope }) => hasScopes || !isScope)
+    .map((option) => ({ ...option, label: t(`filters.${option.value}`) }));
+
+  return (
+    <View>
+      <TopBar
+        title={t('title')}
+        caption={<Caption headlines={headlines} />}
+        actions={
+          <>
+            <RoundButton
+              icon={isSearching ? 'x' : 'magnifyingGlass'}
+              label={t(isSearching ? 'closeSearch' : 'search')}
+              onPress={() => onSearchTextChange(isSearching ? null : '')}
+            />
+            <SettingsButton />
+          </>
+        }
+      />
+      <View style={styles.controls}>
+        {isSearching && (
+          <SearchField
+            autoFocus
+            label={t('search')}
+            maxLength={MAX_SEARCH_LENGTH}
+            value={searchText}
+            onChangeText={onSearchTextChange}
+          />
+        )}
+        <PillSwitcher
+          label={t('filterLabel')}
+          options={options}
+          value={filter}
+          onChange={onFilterChange}
+        />
+        {isOffline && savedAt !== null && (
+          <OfflineBanner savedTime={formatTimestamp(savedAt, headlines.now, language)} />
+        )}
+        <OtherLanguageNotice headlines={headlines} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  areaName: { flexShrink: 1 },
+  age: { flexShrink: 0, maxWidth: '70%' },
+  controls: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: 2 },
+});
