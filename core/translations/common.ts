@@ -24,6 +24,14 @@ export const common = defineTranslations({
     checkConnection: 'Check your connection and try again.',
     offline: 'You’re offline',
     offlineSince: 'Offline — showing saved content from {{time}}',
+    noDialler: 'Couldn’t open the dialler. Please dial {{phone}} yourself.',
+    noMapsApp: 'No maps app was found on this phone.',
+    discard: {
+      title: 'Discard your changes?',
+      message: 'What you typed has not been saved.',
+      confirm: 'Discard',
+      cancel: 'Keep editing',
+    },
     tabs: { home: 'Home', news: 'News', events: 'Events & Deals', emergency: 'Emergency' },
   },
   hi: {
@@ -49,6 +57,14 @@ export const common = defineTranslations({
     checkConnection: 'इंटरनेट देखकर फिर कोशिश करें।',
     offline: 'आप ऑफ़लाइन हैं',
     offlineSince: 'ऑफ़लाइन — {{time}} की सेव की हुई जानकारी',
+    noDialler: 'डायलर नहीं खुला। कृपया ख़ुद {{phone}} मिलाएँ।',
+    noMapsApp: 'इस फ़ोन में कोई मैप ऐप नहीं मिला।',
+    discard: {
+      title: 'बदलाव छोड़ दें?',
+      message: 'आपने जो लिखा है, वह अभी सेव नहीं हुआ है।',
+      confirm: 'छोड़ दें',
+      cancel: 'लिखते रहें',
+    },
     tabs: { home: 'होम', news: 'ख़बरें', events: 'इवेंट और ऑफ़र', emergency: 'आपातकाल' },
   },
 });
