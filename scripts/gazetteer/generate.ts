@@ -7,6 +7,7 @@ import {
   removeDuplicates,
   type Locality,
 } from './localities';
+import { buildNeighbourhoods, correctUrbanOffices } from './neighbourhoods';
 import { locateOffices } from './offices';
 import {
   readCurrentTowns,
@@ -31,9 +32,12 @@ const currentTowns = readCurrentTowns();
 const offices = locateOffices(readPostOffices(), readPostalPoints());
 const indianTowns = [...readPopulatedTowns(), ...currentTowns].filter(isIndian);
 const cities = buildCities(states, offices, indianTowns);
-const officeLocalities = buildOfficeLocalities(offices, cities);
+const uncorrectedOffices = buildOfficeLocalities(offices, cities);
+const neighbourhoods = buildNeighbourhoods(cities, uncorrectedOffices);
+const officeLocalities = correctUrbanOffices(uncorrectedOffices, neighbourhoods);
+const townLocalities = buildTownLocalities(currentTowns.filter(isIndian), officeLocalities);
 const localitiesByCity = groupBy(
-  [...buildTownLocalities(currentTowns.filter(isIndian), officeLocalities), ...officeLocalities],
+  [...neighbourhoods, ...townLocalities, ...officeLocalities],
   (locality) => getCityKey(locality.city),
 );
 
