@@ -84,9 +84,11 @@ export class DeviceStorage {
     await this.backend.setItem(KEY_PREFIX + key, json);
   }
 
-  /** Removes every value whose key starts with `prefix`; the empty prefix removes all. */
-  async removeByPrefix(prefix: StorageKey | ''): Promise<void> {
-    const keys = [...this.jsonByKey.keys()].filter((key) => key.startsWith(prefix));
+  /** Removes the values whose key starts with `prefix` (empty for all), except `keptKeys`. */
+  async removeByPrefix(prefix: StorageKey | '', keptKeys: readonly string[] = []): Promise<void> {
+    const keys = [...this.jsonByKey.keys()].filter(
+      (key) => key.startsWith(prefix) && !keptKeys.includes(key),
+    );
     if (keys.length === 0) return;
     for (const key of keys) {
       this.jsonByKey.delete(key);

@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
@@ -11,6 +11,7 @@ import { Text } from './Text';
 interface RowGroupProps {
   title?: string;
   icon?: IconName;
+  action?: ComponentProps<typeof SectionHeader>['action'];
   /** A caption under the card. */
   footer?: string;
   children: ReactNode;
@@ -18,11 +19,11 @@ interface RowGroupProps {
 }
 
 /** An eyebrow above an unpadded card, with a divider between its direct children. */
-export function RowGroup({ title, icon, footer, children, testID }: RowGroupProps) {
+export function RowGroup({ title, icon, action, footer, children, testID }: RowGroupProps) {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View testID={testID} style={styles.group}>
-      {title && <SectionHeader title={title} icon={icon} style={styles.header} />}
+      {title && <SectionHeader title={title} icon={icon} action={action} style={styles.header} />}
       <Card padded={false}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { useAccountSync } from '../../state/accountSync';
+import { EmergencySync } from '../../ui/emergency/EmergencySync';
 import { useStackOptions } from '../../ui/shell/stackOptions';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -8,5 +9,10 @@ export const unstable_settings = { anchor: '(tabs)' };
 /** Every route in this group has a session and an area. */
 export default function ResidentLayout() {
   useAccountSync();
-  return <Stack screenOptions={useStackOptions()} />;
+  return (
+    <>
+      <EmergencySync />
+      <Stack screenOptions={useStackOptions()} />
+    </>
+  );
 }

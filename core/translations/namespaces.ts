@@ -1,6 +1,8 @@
 // Each export is one i18next namespace.
 export { area } from './area';
 export { common } from './common';
+export { directoryEditor } from './directoryEditor';
+export { emergency } from './emergency';
 export { news } from './news';
 export { posts } from './posts';
 export { session } from './session';

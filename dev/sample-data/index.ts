@@ -1,5 +1,6 @@
 import type { Account, Backend } from '../backend/backend';
 import { testLogins } from '../testLogins';
+import { seedDirectory } from './directory';
 import { seedPosts } from './posts';
 
 export interface SampleDataContext {
@@ -11,7 +12,7 @@ export interface SampleDataContext {
 }
 
 /** Each seeder goes through the real API, and adds nothing when its data is already there. */
-const seeders: ((context: SampleDataContext) => Promise<void>)[] = [seedPosts];
+const seeders: ((context: SampleDataContext) => Promise<void>)[] = [seedPosts, seedDirectory];
 
 /** Creates the owner and moderator test logins and every feature's sample data. */
 export async function seedSampleData(backend: Backend): Promise<SampleDataContext> {

@@ -15,8 +15,8 @@ use crate::places::{City, Gazetteer};
 use crate::state::AppState;
 
 const MAX_ENTRY_COUNT: i64 = 4000;
-/// Android's AsyncStorage cannot read a row of more than 2 MB.
-const MAX_JSON_BYTES: usize = 900_000;
+/// Android's AsyncStorage holds 2 MB per row and 6 MB in all, and a device stores up to 5 cities.
+const MAX_JSON_BYTES: usize = 750_000;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(get_directory))
@@ -34,7 +34,7 @@ struct Directory {
     entries: Vec<DirectoryEntry>,
 }
 
-/// Returns a city's directory: at most 4,000 entries and 900 kB. Beyond that, the most numerous
+/// Returns a city's directory: at most 4,000 entries and 750 kB. Beyond that, the most numerous
 /// type loses entries first, starting with those that are unchecked and have no phone number.
 #[utoipa::path(get, path = "/directory", tag = "directory", params(DirectoryQuery),
     responses((status = OK, description = "The city's entries", body = Directory)))]

@@ -93,7 +93,7 @@ async fn oversized_directory_is_cut_without_losing_a_rare_type(pool: PgPool) {
 
     let text = moderator.get("/directory?city=Lucknow").await.text();
 
-    assert!(text.len() < 1_000_000);
+    assert!(text.len() < 751_000);
     assert!(text.contains("Town Post"));
 }
 

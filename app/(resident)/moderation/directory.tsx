@@ -1,0 +1,1 @@
+export { DirectoryEditorScreen as default } from '../../../ui/emergency/editor/DirectoryEditorScreen';

@@ -1,0 +1,1 @@
+export { PublicEmergencyScreen as default } from '../../ui/emergency/PublicEmergencyScreen';
