@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { StoryFilter } from '../../core/news/stories';
-import { formatRelativeTime, formatTimestamp } from '../../core/time';
+import { formatRelativeTime } from '../../core/time';
 import { useArea, useAreaNames } from '../../state/area';
 import { useLanguage } from '../../state/language';
 import { hasNeighbourhood, type Headlines } from '../../state/news/headlines';
@@ -61,9 +61,8 @@ export function NewsHeader({
   onSearchTextChange,
 }: NewsHeaderProps) {
   const { t } = useTranslation('news');
-  const language = useLanguage();
   const hasScopes = hasNeighbourhood(useArea());
-  const { isOffline, savedAt } = useOfflineStatus([headlines.query]);
+  const offlineStatus = useOfflineStatus([headlines.query]);
   const isSearching = searchText !== null;
   const options = filterOptions
     .filter(({ isScope }) => hasScopes || !isScope)
@@ -101,9 +100,7 @@ export function NewsHeader({
           value={filter}
           onChange={onFilterChange}
         />
-        {isOffline && savedAt !== null && (
-          <OfflineBanner savedTime={formatTimestamp(savedAt, headlines.now, language)} />
-        )}
+        {headlines.query.data && <OfflineBanner {...offlineStatus} />}
         <OtherLanguageNotice headlines={headlines} />
       </View>
     </View>
