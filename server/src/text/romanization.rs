@@ -13,7 +13,7 @@
 use super::is_devanagari;
 
 /// Latin letter groups and their folded spelling; the first matching prefix applies.
-const LATIN_FOLDS: [(&str, &str); 21] = [
+const LATIN_FOLDS: [(&str, &str); 22] = [
     ("tion", "san"),
     ("chh", "c"),
     ("cch", "c"),
@@ -33,6 +33,7 @@ const LATIN_FOLDS: [(&str, &str); 21] = [
     ("owa", "ova"),
     ("ow", "au"),
     ("ou", "au"),
+    ("wr", "r"),
     ("w", "v"),
     ("ight", "ait"),
 ];
@@ -142,6 +143,10 @@ fn append_devanagari_word(word: &str, spelling: &mut String) {
             spelling.push('A');
         }
         previous = Some(character);
+    }
+    // A final inherent vowel is silent, except after a conjunct: कटर is not "Katra".
+    if spelling.ends_with('A') && word.chars().rev().nth(1) != Some('्') {
+        spelling.pop();
     }
 }
 

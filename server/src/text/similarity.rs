@@ -52,16 +52,19 @@ fn get_omission_cost(spelling: &[u8], index: usize) -> u32 {
     let Some(&previous) = index.checked_sub(1).and_then(|index| spelling.get(index)) else {
         return FULL_COST;
     };
+    let is_before_vowel = spelling.get(index + 1).is_some_and(|&next| is_vowel(next));
     match spelling[index] {
         b'A' => 0,
         b'E' => 1,
-        // Aspiration is written freely ("Bagh", "Thiru"), except after "k": कटरा is not खतरा.
-        b'h' if previous == b'k' => 6,
+        // Aspiration is written freely ("Bagh", "Thiru"), but कटरा is not खतरा.
+        b'h' if matches!(previous, b'k' | b'g') && is_before_vowel => 6,
         b'h' if !is_vowel(previous) => 3,
         b'y' if is_vowel(previous) => 2,
         b'v' if matches!(previous, b'o' | b'u' | b'N') => 3,
         b'N' => 4,
         letter if is_vowel(letter) && is_vowel(previous) => 3,
+        // A final "i" makes another name: Kalyanpur, Kalyanpuri.
+        b'i' if index + 1 == spelling.len() => FULL_COST,
         letter if is_vowel(letter) => 7,
         _ => FULL_COST,
     }

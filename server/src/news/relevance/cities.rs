@@ -3,9 +3,10 @@
 use super::desk::find_section_city;
 use super::evidence::Evidence;
 use super::lexicon::Meaning;
+use super::localities::LocalityIndex;
 use super::mentions::{Mention, Role};
-use crate::places::{City, LocalityKind};
-use crate::text::{AnalyzedText, build_phonetic_key, normalize};
+use crate::places::City;
+use crate::text::AnalyzedText;
 
 /// A story that names more cities is a round-up.
 const MAX_CITY_COUNT: usize = 3;
@@ -16,8 +17,8 @@ const FEED_SCORE: i32 = 1;
 const DESK_SCORE: i32 = 3;
 /// Much national news is filed from cities of this size, so their dateline alone proves nothing.
 const MIN_BUREAU_POPULATION: u32 = 2_500_000;
-/// A city's own localities lie within this distance of its centre.
-const URBAN_RADIUS_KM: f64 = 25.0;
+/// The name of a smaller city is often also that of a locality in another state: Kolar, Sultanpur.
+const MAX_NAMESAKE_POPULATION: u32 = 150_000;
 
 /// Where an item was published.
 #[derive(Debug, Clone, Copy, Default)]
@@ -30,8 +31,8 @@ pub struct Origin<'a> {
 /// Returns the cities where the story happens; none for state, national and world news.
 pub fn find_cities(text: &AnalyzedText, origin: &Origin<'_>) -> Vec<&'static City> {
     let story = Story {
-        title: Evidence::collect(&text.title),
-        summary: Evidence::collect(&text.summary),
+        title: Evidence::collect(&text.title, text),
+        summary: Evidence::collect(&text.summary, text),
         feed_city: origin.feed_city,
         feed_state: origin
             .feed_city
@@ -87,38 +88,49 @@ impl Story<'_> {
     fn find_cities_from_desk(&self, desk: Desk) -> Vec<&'static City> {
         let home = desk.city;
         let mut venues = self.list_other_cities(&self.title, home, Role::Venue);
-        let is_home_in_title = match self.title.get_role(home) {
-            Some(Role::Venue | Role::Plain | Role::Possessive) => true,
-            Some(Role::Origin) => venues.is_empty(),
-            Some(Role::Incidental) | None => false,
+        let weakest_home_role = if venues.is_empty() {
+            Role::Origin
+        } else {
+            Role::Possessive
         };
-        if is_home_in_title {
+        if self.title.get_role(home) >= Some(weakest_home_role) {
             venues.insert(0, home);
         }
         if !venues.is_empty() {
             return venues;
         }
-
-        let has_neighbourhood =
-            |evidence: &Evidence<'_>| evidence.has_meaning(Meaning::Neighbourhood(home));
-        let is_home_in_summary = self.summary.get_role(home) >= Some(Role::Possessive)
-            || has_neighbourhood(&self.summary);
-        if !is_home_in_summary {
-            let weakest_role = if desk.initial_score == DESK_SCORE {
-                Role::Plain
-            } else {
-                Role::Possessive
-            };
-            let mut others = self.list_other_cities(&self.title, home, weakest_role);
-            if others.is_empty() && !has_neighbourhood(&self.title) {
-                others = self.list_other_cities(&self.summary, home, Role::Venue);
-            }
-            if !others.is_empty() {
-                return others;
-            }
+        let mut others = self.list_likely_other_cities(desk);
+        if !others.is_empty() {
+            others.retain(|city| self.measure_locality(city) > 0);
+            return others;
         }
-        let is_local = desk.initial_score + self.measure_locality(home) >= 0;
+        let is_local = desk.initial_score + self.measure_locality(home) >= 0
+            || self.title.names_locality(home);
         is_local.then_some(home).into_iter().collect()
+    }
+
+    /// Lists the other cities that the text suggests, if nothing in it points to the desk's city.
+    fn list_likely_other_cities(&self, desk: Desk) -> Vec<&'static City> {
+        let home = desk.city;
+        // Under "Agra News:", "मथुरा का युवक" is a visitor.
+        let weakest_role = if desk.initial_score == DESK_SCORE {
+            Role::Plain
+        } else {
+            Role::Possessive
+        };
+        let mut others = self.list_other_cities(&self.title, home, weakest_role);
+        if others.is_empty() {
+            others = self.list_other_cities(&self.summary, home, Role::Venue);
+        }
+        let points_home = || {
+            self.summary.get_role(home) >= Some(Role::Possessive)
+                || self.title.names_locality(home)
+                || self.summary.names_locality(home)
+        };
+        if !others.is_empty() && points_home() {
+            others.clear();
+        }
+        others
     }
 
     /// Takes the strongest kind of evidence that the title, or else the summary, has.
@@ -190,9 +202,12 @@ impl Story<'_> {
             .filter(|mention| mention.role >= weakest_role)
             .filter_map(|mention| {
                 let city = self.resolve_name(mention).filter(|&city| city != home)?;
-                let is_home_town = mention.role == Role::Possessive && city.state != home.state;
-                let name = evidence.text.get_span(mention.span.clone());
-                (!is_home_town && !has_urban_locality(home, name)).then_some(city)
+                let is_distant =
+                    city.state != home.state && !self.has_meaning(Meaning::State(city.state));
+                let is_home_town = is_distant && mention.role == Role::Possessive;
+                let is_namesake = (is_distant && has_common_name(city))
+                    || LocalityIndex::get(home).contains(evidence.text, mention.span.clone());
+                (!is_home_town && !is_namesake).then_some(city)
             })
             .collect()
     }
@@ -223,13 +238,7 @@ fn find_sole_neighbourhood_owner(mention: &Mention) -> Option<&'static City> {
     (is_sole_meaning && mention.role > Role::Incidental).then_some(city)
 }
 
-fn has_urban_locality(city: &City, name: &str) -> bool {
-    let key = build_phonetic_key(name);
-    city.localities()
-        .iter()
-        .filter(|locality| {
-            locality.kind != LocalityKind::Village
-                && locality.point.distance_km(city.point) <= URBAN_RADIUS_KM
-        })
-        .any(|locality| build_phonetic_key(&normalize(locality.name)) == key)
+fn has_common_name(city: &City) -> bool {
+    city.population < MAX_NAMESAKE_POPULATION
+        || (city.population < 2 * MAX_NAMESAKE_POPULATION && city.name.ends_with("nagar"))
 }

@@ -1,15 +1,23 @@
 //! Collects what a title or a summary says about the story's location.
 
+use std::ops::Range;
+
 use super::desk::find_label;
 use super::lexicon::Meaning;
-use super::mentions::{Mention, Role, find_mentions, has_other_sense};
+use super::localities::LocalityIndex;
+use super::mentions::{Mention, Role, find_mentions, has_other_sense, is_venue};
 use crate::places::City;
-use crate::text::TokenizedText;
+use crate::text::{AnalyzedText, Separator, TokenizedText};
 
 /// The score of naming the city, or one of its landmarks or neighbourhoods.
 const PLACE_SCORE: i32 = 3;
+/// The score of setting the story in another state or country.
+const OTHER_REGION_SCORE: i32 = -3;
 /// Local cues are common in every kind of story, so their total is capped.
 const MAX_LOCAL_CUE_SCORE: i32 = 3;
+
+/// Post office names have at most this many words that a headline repeats.
+const MAX_LOCALITY_WORD_COUNT: usize = 3;
 
 /// The mentions of a title or a summary, with its desk prefix or dateline set apart.
 pub struct Evidence<'a> {
@@ -19,10 +27,12 @@ pub struct Evidence<'a> {
 }
 
 impl<'a> Evidence<'a> {
-    pub fn collect(text: &'a TokenizedText) -> Self {
+    /// `text` is the title or the summary of `context`.
+    pub fn collect(text: &'a TokenizedText, context: &AnalyzedText) -> Self {
         let mut mentions = find_mentions(text);
         let label = find_label(text, &mentions).map(|index| mentions.remove(index));
-        mentions.retain(|mention| mention.is_cue() || !has_other_sense(text, &mention.span));
+        mentions
+            .retain(|mention| mention.is_cue() || !has_other_sense(text, &mention.span, context));
         Self {
             text,
             label,
@@ -48,6 +58,22 @@ impl<'a> Evidence<'a> {
         roles.max()
     }
 
+    /// Whether the text names a well-known neighbourhood of `city`, or sets the story in any of its
+    /// urban localities, and does not set it in another state or country.
+    pub fn names_locality(&self, city: &'static City) -> bool {
+        let is_elsewhere = |mention| score_mention(mention, city) == OTHER_REGION_SCORE;
+        let is_locality = |span: Range<usize>| {
+            self.mentions
+                .iter()
+                .all(|mention| !mention.span.contains(&span.start))
+                && is_venue(self.text, &span)
+                && LocalityIndex::get(city).contains(self.text, span)
+        };
+        !self.mentions.iter().any(is_elsewhere)
+            && (self.has_meaning(Meaning::Neighbourhood(city))
+                || list_short_spans(self.text).any(is_locality))
+    }
+
     /// Returns how local to `city` the text is; state, national and world news is negative.
     pub fn measure_locality(&self, city: &'static City) -> i32 {
         let (mut local_score, mut wide_score) = (0, 0);
@@ -67,6 +93,16 @@ impl<'a> Evidence<'a> {
     }
 }
 
+fn list_short_spans(text: &TokenizedText) -> impl Iterator<Item = Range<usize>> {
+    (0..text.len()).flat_map(move |start| {
+        (start + 1..=start + MAX_LOCALITY_WORD_COUNT)
+            .take_while(move |&end| {
+                end == start + 1 || text.get_separator(end - 1) == Separator::Space
+            })
+            .map(move |end| start..end)
+    })
+}
+
 fn score_mention(mention: &Mention, city: &City) -> i32 {
     if mention.is_city() {
         return 0;
@@ -77,7 +113,7 @@ fn score_mention(mention: &Mention, city: &City) -> i32 {
             (Meaning::Cue(score), _) => score,
             (Meaning::State(_) | Meaning::Foreign, Role::Incidental) => 0,
             (Meaning::State(state), _) if state == city.state => -2,
-            (Meaning::State(_) | Meaning::Foreign, Role::Venue) => -3,
+            (Meaning::State(_) | Meaning::Foreign, Role::Venue) => OTHER_REGION_SCORE,
             (Meaning::State(_) | Meaning::Foreign, Role::Plain) => -2,
             (Meaning::State(_) | Meaning::Foreign, _) => -1,
             _ => 0,

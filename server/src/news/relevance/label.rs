@@ -19,14 +19,14 @@ const MIN_SIMILARITY: f64 = 0.9;
 const MIN_RESPELLED_LENGTH: usize = 7;
 
 /// One way to write a neighbourhood. A headline must contain every part.
-#[derive(Debug, Default, PartialEq)]
+#[derive(Debug, Clone, Default, PartialEq)]
 pub struct Label {
     pub names: Vec<Name>,
     pub units: Vec<Unit>,
 }
 
 /// A name such as "Andheri", without the direction that may qualify it.
-#[derive(Debug, PartialEq)]
+#[derive(Debug, Clone, PartialEq)]
 pub struct Name {
     spelling: String,
     pub skeleton: String,
@@ -34,7 +34,7 @@ pub struct Name {
     pub direction: Option<Direction>,
 }
 
-/// The qualifier in "Andheri East" or "East Patel Nagar".
+/// The qualifier in "Andheri East".
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum Direction {
     East,
@@ -57,25 +57,14 @@ impl Direction {
 }
 
 /// The spellings of the two words of a numbered subdivision such as "Sector 62".
-#[derive(Debug, PartialEq)]
+#[derive(Debug, Clone, PartialEq)]
 pub struct Unit {
     pub kind: String,
     pub number: String,
 }
 
 impl Name {
-    fn new(text: &TokenizedText, mut span: Range<usize>) -> Self {
-        let parse_direction =
-            |index| Direction::parse(&spell_word(text.get_word(index)), text.get_separator(index));
-        let trailing = parse_direction(span.end - 1);
-        let direction = trailing
-            .or(parse_direction(span.start))
-            .filter(|_| span.len() > 1);
-        match (direction, trailing) {
-            (Some(_), Some(_)) => span.end -= 1,
-            (Some(_), None) => span.start += 1,
-            (None, _) => {}
-        }
+    fn new(text: &TokenizedText, span: Range<usize>, direction: Option<Direction>) -> Self {
         let is_devanagari = is_devanagari(text.get_span(span.clone()));
         let spelling: String = span.map(|index| spell_word(text.get_word(index))).collect();
         Self {
@@ -125,17 +114,38 @@ impl Label {
         parsed
     }
 
+    /// Returns the label that is exactly the words in `span`.
+    pub fn from_name(text: &TokenizedText, span: Range<usize>) -> Self {
+        Self {
+            names: vec![Name::new(text, span, None)],
+            units: Vec::new(),
+        }
+    }
+
     fn add_name(&mut self, text: &TokenizedText, span: Range<usize>, city: &City) {
-        if span.is_empty() {
+        let is_name = |span: &Range<usize>| {
+            !span.is_empty() && !is_city_name(text.get_span(span.clone()), city)
+        };
+        if !is_name(&span) {
             return;
         }
-        let name = text.get_span(span.clone());
-        if ![city.name, city.name_hi]
-            .iter()
-            .any(|city_name| normalize(city_name).replace(' ', "") == name)
-        {
-            self.names.push(Name::new(text, span));
-        }
+        let stem = span.start..span.end - 1;
+        let direction = Direction::parse(
+            &spell_word(text.get_word(stem.end)),
+            text.get_separator(stem.end),
+        );
+        self.names.push(match direction {
+            Some(_) if is_name(&stem) => Name::new(text, stem, direction),
+            _ => Name::new(text, span, None),
+        });
+    }
+
+    /// Returns a key that is equal for all spellings of this label.
+    pub fn build_skeleton(&self) -> String {
+        let names = self.names.iter().map(|name| name.skeleton.as_str());
+        names
+            .chain(self.units.iter().map(|unit| unit.number.as_str()))
+            .collect()
     }
 
     pub fn is_empty(&self) -> bool {
@@ -152,6 +162,12 @@ impl Label {
                 .zip(&other.names)
                 .all(|(left, right)| left.is_same_name(right))
     }
+}
+
+fn is_city_name(joined_words: &str, city: &City) -> bool {
+    [city.name, city.name_hi]
+        .into_iter()
+        .any(|name| normalize(name).replace(' ', "") == joined_words)
 }
 
 /// Returns the word at `index`, or its English form if it is a known variant.

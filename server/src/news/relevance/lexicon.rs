@@ -19,6 +19,9 @@ const MIN_CURATED_POPULATION: u32 = 150_000;
 /// Some publishers write longer abbreviations as names ("Bescom", "Cidco").
 const MAX_UPPER_CASE_LENGTH: usize = 4;
 
+/// A shorter Hindi name with another vowel is likely to be another word: पुरी, पूरी.
+const MIN_RESPELLED_LENGTH: usize = 6;
+
 /// What a phrase refers to.
 #[derive(Debug, Clone, Copy, PartialEq)]
 pub enum Meaning {
@@ -82,11 +85,18 @@ impl<T: Copy> Cased<T> {
     }
 }
 
+/// A reason to doubt that a name is used as a place.
+pub enum Ambiguity {
+    /// The name is a common word or a personal name, unless the grammar makes it a place.
+    CommonWord,
+    /// The name has another sense when one of these phrases occurs with it.
+    OtherSense(PhraseIndex<()>),
+}
+
 pub struct Lexicon {
     pub meanings: PhraseIndex<Cased<Meaning>>,
     markers: PhraseIndex<Cased<Marker>>,
-    /// For each ambiguous name, the phrases that indicate its other sense.
-    pub ambiguous_names: PhraseIndex<PhraseIndex<()>>,
+    pub ambiguous_names: PhraseIndex<Ambiguity>,
     /// The spelling to compare for each variant of a word in neighbourhood names.
     pub place_words: PhraseIndex<&'static str>,
 }
@@ -143,6 +153,9 @@ fn build_meanings() -> PhraseIndex<Cased<Meaning>> {
         for name in city.names() {
             add_meaning(&mut index, name, Meaning::City(city));
         }
+        for name in list_vowel_variants(city.name_hi) {
+            add_meaning(&mut index, &name, Meaning::City(city));
+        }
         if city.population >= MIN_CURATED_POPULATION {
             for name in list_neighbourhood_names(city) {
                 add_meaning(&mut index, name, Meaning::Neighbourhood(city));
@@ -161,6 +174,21 @@ fn build_meanings() -> PhraseIndex<Cased<Meaning>> {
         }
     }
     index
+}
+
+/// Lists `name` with one long vowel sign shortened, or one short one lengthened: बेंगलुरू.
+fn list_vowel_variants(name: &str) -> impl Iterator<Item = String> {
+    let is_distinctive = name.chars().count() >= MIN_RESPELLED_LENGTH;
+    let signs = name.char_indices().filter(move |_| is_distinctive);
+    signs.filter_map(|(offset, sign)| {
+        let swaps = [('ि', 'ी'), ('ी', 'ि'), ('ु', 'ू'), ('ू', 'ु')];
+        let (_, other) = swaps.into_iter().find(|&(original, _)| original == sign)?;
+        Some(format!(
+            "{}{other}{}",
+            &name[..offset],
+            &name[offset + sign.len_utf8()..]
+        ))
+    })
 }
 
 fn list_neighbourhood_names(city: &City) -> impl Iterator<Item = &'static str> {
@@ -210,15 +238,21 @@ fn build_markers() -> PhraseIndex<Cased<Marker>> {
     index
 }
 
-fn build_ambiguous_names() -> PhraseIndex<PhraseIndex<()>> {
+fn build_ambiguous_names() -> PhraseIndex<Ambiguity> {
     let mut index = PhraseIndex::default();
-    for (names, phrases) in parse_word_list(AMBIGUOUS_NAMES) {
-        for name in split_phrases(names) {
+    for (key, phrases) in parse_word_list(AMBIGUOUS_NAMES) {
+        if key == "common-word" {
+            phrases
+                .iter()
+                .for_each(|name| index.insert(name, Ambiguity::CommonWord));
+            continue;
+        }
+        for name in split_phrases(key) {
             let mut other_sense = PhraseIndex::default();
-            for phrase in &phrases {
-                other_sense.insert(phrase, ());
-            }
-            index.insert(name, other_sense);
+            phrases
+                .iter()
+                .for_each(|phrase| other_sense.insert(phrase, ()));
+            index.insert(name, Ambiguity::OtherSense(other_sense));
         }
     }
     index

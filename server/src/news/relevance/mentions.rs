@@ -2,9 +2,9 @@
 
 use std::ops::Range;
 
-use super::lexicon::{Cased, Lexicon, Marker, Meaning};
+use super::lexicon::{Ambiguity, Cased, Lexicon, Marker, Meaning};
 use crate::places::City;
-use crate::text::{LetterCase, Separator, TokenizedText};
+use crate::text::{AnalyzedText, LetterCase, Separator, TokenizedText};
 
 /// "आगरा के बाजार में" is a venue when the postposition follows within this many words.
 const MAX_POSSESSED_WORD_COUNT: usize = 4;
@@ -110,8 +110,23 @@ fn join_neighbouring_cities(text: &TokenizedText, first: &mut Mention, second: &
     second.role = shared_role;
 }
 
+/// Returns the spans of the cities and well-known neighbourhoods that `text` names.
+pub fn find_known_places(text: &TokenizedText) -> impl Iterator<Item = Range<usize>> {
+    let is_place = |meaning| matches!(meaning, Meaning::City(_) | Meaning::Neighbourhood(_));
+    find_mentions(text)
+        .into_iter()
+        .filter(move |mention| mention.meanings().any(is_place))
+        .map(|mention| mention.span)
+}
+
+/// Whether the grammar around `span` marks it as the name of where something happens.
+pub fn is_venue(text: &TokenizedText, span: &Range<usize>) -> bool {
+    text.tokens()[span.start].case != LetterCase::Lower
+        && (is_label(text, span) || matches!(find_role(text, span), Role::Venue | Role::Incidental))
+}
+
 /// Returns the role of the place name at `span`.
-pub fn find_role(text: &TokenizedText, span: &Range<usize>) -> Role {
+fn find_role(text: &TokenizedText, span: &Range<usize>) -> Role {
     let is_followed_by = |marker| {
         text.get_separator(span.end) <= Separator::Hyphen
             && Lexicon::get().has_marker(text, span.end, marker)
@@ -170,21 +185,28 @@ fn find_possessive_role(text: &TokenizedText, possessed_start: usize) -> Role {
     }
 }
 
-/// Whether the name at `span` is ambiguous and is used here in its other sense.
-pub fn has_other_sense(text: &TokenizedText, span: &Range<usize>) -> bool {
-    let lexicon = Lexicon::get();
-    let Some(other_sense) = lexicon
+/// Whether the name at `span` of `text` is used in another sense, judging by its grammar and by
+/// the words of `context`.
+pub fn has_other_sense(text: &TokenizedText, span: &Range<usize>, context: &AnalyzedText) -> bool {
+    let ambiguities = Lexicon::get()
         .ambiguous_names
-        .get(text.get_span(span.clone()))
-        .first()
-    else {
-        return false;
-    };
-    let is_label = span.start == 0 && text.get_separator(span.end) == Separator::Stop;
-    let is_place = is_label
-        || (starts_phrase(text, span.start)
-            && matches!(find_role(text, span), Role::Venue | Role::Possessive));
-    !is_place || other_sense.find_all(text).next().is_some()
+        .get(text.get_span(span.clone()));
+    ambiguities.iter().any(|ambiguity| match ambiguity {
+        Ambiguity::CommonWord => {
+            let has_place_role = matches!(find_role(text, span), Role::Venue | Role::Possessive);
+            !is_label(text, span) && !(has_place_role && starts_phrase(text, span.start))
+        }
+        Ambiguity::OtherSense(phrases) => [&context.title, &context.summary]
+            .into_iter()
+            .any(|part| phrases.find_all(part).next().is_some()),
+    })
+}
+
+/// Whether `span` is all of a leading label, as in "Sagar: ..." or "Sagar News: ...".
+fn is_label(text: &TokenizedText, span: &Range<usize>) -> bool {
+    span.start == 0
+        && (text.get_separator(span.end) == Separator::Stop
+            || Lexicon::get().has_marker(text, span.end, Marker::Desk))
 }
 
 /// Whether no word modifies the one at `start`, as in "Nagarjuna Sagar" or "मलिन बस्ती".

@@ -7,11 +7,13 @@ mod desk;
 mod evidence;
 mod label;
 mod lexicon;
+mod localities;
 mod mentions;
 mod neighbourhood;
 mod prepared;
 
 pub use cities::{Origin, find_cities};
+pub use mentions::{find_known_places, is_venue};
 pub use neighbourhood::NeighbourhoodMatcher;
 pub use prepared::PreparedHeadline;
 

@@ -3,8 +3,9 @@
 use std::ops::Range;
 
 use super::label::{Direction, Label, Name, Unit};
+use super::localities::LocalityIndex;
 use super::prepared::{PreparedHeadline, Usage};
-use crate::places::{City, LocalityKind};
+use crate::places::City;
 use crate::text::{LetterCase, Separator};
 
 /// The most words that one name can be split into.
@@ -20,20 +21,12 @@ pub struct NeighbourhoodMatcher {
 impl NeighbourhoodMatcher {
     pub fn new(label: &str, city: &City) -> Self {
         let mut labels = vec![Label::parse(label, city)];
-        let known_names = city
-            .localities()
-            .iter()
-            .filter(|locality| locality.kind == LocalityKind::Neighbourhood)
-            .map(|locality| {
-                locality
-                    .names()
-                    .map(|name| Label::parse(name, city))
-                    .collect::<Vec<_>>()
-            })
-            .find(|names| names.iter().any(|name| name.is_same_label(&labels[0])));
-        for name in known_names.unwrap_or_default() {
-            if !labels.contains(&name) {
-                labels.push(name);
+        for name in LocalityIndex::get(city)
+            .find_names(&labels[0])
+            .unwrap_or_default()
+        {
+            if !labels.contains(name) {
+                labels.push(name.clone());
             }
         }
         labels.retain(|label| !label.is_empty());
@@ -93,9 +86,7 @@ fn is_whole_name(headline: &PreparedHeadline, span: &Range<usize>) -> bool {
     let is_start = match first.usage {
         Usage::Free => true,
         Usage::InsideName => get_direction(headline, span.start - 1).is_some(),
-        Usage::StartsOtherPhrase => {
-            span.len() > 1 && words[span.start + 1].usage != Usage::InsideOtherPhrase
-        }
+        Usage::StartsOtherPhrase => span.len() > 1,
         Usage::InsideOtherPhrase => false,
     };
     let is_end = words

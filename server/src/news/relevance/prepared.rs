@@ -42,7 +42,7 @@ impl PreparedHeadline {
     pub fn new(text: &AnalyzedText) -> Self {
         let mut headline = Self::default();
         for part in [&text.title, &text.summary] {
-            headline.append(part, &find_usages(part));
+            headline.append(part, &find_usages(part, text));
         }
         headline.spellings.shrink_to_fit();
         headline.skeletons.shrink_to_fit();
@@ -105,12 +105,14 @@ pub(super) fn spell_word(word: &str) -> String {
     romanize(initials.as_deref().unwrap_or(word))
 }
 
-fn find_usages(text: &TokenizedText) -> Vec<Usage> {
+fn find_usages(text: &TokenizedText, context: &AnalyzedText) -> Vec<Usage> {
     let mut usages: Vec<Usage> = (0..text.len())
-        .map(|index| match has_other_sense(text, &(index..index + 1)) {
-            true => Usage::StartsOtherPhrase,
-            false => Usage::Free,
-        })
+        .map(
+            |index| match has_other_sense(text, &(index..index + 1), context) {
+                true => Usage::StartsOtherPhrase,
+                false => Usage::Free,
+            },
+        )
         .collect();
     for mention in find_mentions(text) {
         let (first, rest) = (mention.span.start, mention.span.start + 1..mention.span.end);

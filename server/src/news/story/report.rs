@@ -7,8 +7,12 @@ use super::terms::{Term, TermId, TermKind, extract_terms};
 use crate::places::City;
 use crate::text::AnalyzedText;
 
-/// The least share of their titles' weight that two publishers' reports of one event have in common.
+/// The least share of their titles' weight that two reports of one event have in common.
 const MIN_OVERLAP: f32 = 0.55;
+/// The same, when both name the same location.
+const MIN_OVERLAP_AT_ONE_LOCATION: f32 = 0.42;
+/// Without a shared location, this many shared details (rare words and numbers) are required.
+const MIN_DETAIL_COUNT: usize = 2;
 /// A publisher rarely reports one event twice, but often runs similar titles on different events.
 const MIN_SAME_PUBLISHER_OVERLAP: f32 = 0.9;
 
@@ -47,16 +51,48 @@ impl Report {
 
     /// Returns the overlap of the reports, from 0 to 1, if they describe the same event.
     pub(super) fn score_match(&self, other: &Self) -> Option<f32> {
+        if (self.published_at - other.published_at).abs() > STORY_WINDOW {
+            return None;
+        }
         let overlap = (self.measure_coverage(other) + other.measure_coverage(self)) / 2.0;
         let min_overlap = if self.publisher == other.publisher {
             MIN_SAME_PUBLISHER_OVERLAP
         } else {
-            MIN_OVERLAP
+            MIN_OVERLAP_AT_ONE_LOCATION
         };
-        let is_match = overlap >= min_overlap
-            && (self.published_at - other.published_at).abs() <= STORY_WINDOW
-            && !self.has_conflict(other, TermKind::Location);
-        is_match.then_some(overlap)
+        (overlap >= min_overlap && self.has_same_details(other, overlap)).then_some(overlap)
+    }
+
+    fn has_same_details(&self, other: &Self, overlap: f32) -> bool {
+        if self.has_location_of(other) || other.has_location_of(self) {
+            // Counts at one location may differ, because a toll rises between reports.
+            return !self.has_conflict(other, TermKind::Actor);
+        }
+        let details = self
+            .title
+            .iter()
+            .filter(|term| matches!(term.kind, TermKind::Rare | TermKind::Number));
+        overlap >= MIN_OVERLAP
+            && (self.locations().next().is_none() || other.locations().next().is_none())
+            && details.filter(|term| other.contains(term.id)).count() >= MIN_DETAIL_COUNT
+            && !self.has_conflict(other, TermKind::Actor)
+            && !self.has_conflict(other, TermKind::Number)
+    }
+
+    /// The locations in the title or, if it has none, in the summary.
+    fn locations(&self) -> impl Iterator<Item = &Term> {
+        let is_location = |term: &&Term| term.kind == TermKind::Location;
+        let has_title_location = self.title.iter().any(|term| is_location(&term));
+        let terms = if has_title_location {
+            &self.title
+        } else {
+            &self.summary
+        };
+        terms.iter().filter(is_location)
+    }
+
+    fn has_location_of(&self, other: &Self) -> bool {
+        other.locations().any(|location| self.contains(location.id))
     }
 
     fn contains(&self, id: TermId) -> bool {

@@ -3,8 +3,9 @@
 use std::hash::{BuildHasher, BuildHasherDefault, DefaultHasher};
 use std::sync::LazyLock;
 
-use crate::places::City;
-use crate::text::{PhraseIndex, TokenizedText, parse_word_list};
+use crate::news::relevance::{find_known_places, is_venue};
+use crate::places::{City, Gazetteer};
+use crate::text::{PhraseIndex, TokenizedText, normalize, parse_word_list};
 
 const STORY_WORDS: &str = include_str!("../../../data/news/story-words.txt");
 
@@ -37,7 +38,7 @@ pub enum TermKind {
     Number,
     /// A word that the vocabulary lacks.
     Rare,
-    /// A rare word that names where the event happened.
+    /// A known place, or a rare word that names where the event happened.
     Location,
 }
 
@@ -54,9 +55,13 @@ static VOCABULARY: LazyLock<PhraseIndex<Option<Term>>> = LazyLock::new(|| {
         for &phrase in &phrases {
             let term = match key {
                 "stop" => None,
-                "common" => Some(Term::new(phrase, TermKind::Common)),
+                "common" => Some(Term::new(
+                    strip_suffix(&normalize(phrase)),
+                    TermKind::Common,
+                )),
                 "event" => Some(Term::new(phrases[0], TermKind::Event)),
                 "actor" => Some(Term::new(phrases[0], TermKind::Actor)),
+                "synonyms" => Some(Term::new(phrases[0], TermKind::Rare)),
                 _ if key.parse::<u32>().is_ok() => Some(Term::new(key, TermKind::Number)),
                 _ => panic!("unknown class in story-words.txt: {key}"),
             };
@@ -75,14 +80,21 @@ impl Term {
     }
 }
 
-/// Returns the distinct terms of `text`, without the name of `city`, which all reports share.
+/// Returns the distinct terms of `text`, without the name of `city`, which all its reports share.
 pub fn extract_terms(text: &TokenizedText, city: &City) -> Vec<Term> {
+    let mut places = find_known_places(text).peekable();
     let mut terms: Vec<Term> = Vec::new();
     let mut index = 0;
     while index < text.len() {
-        let (term, end) = match VOCABULARY.find_at(text, index) {
-            Some(found) => (found.values[0], found.span.end),
-            None => (build_rare_term(text, index, city), index + 1),
+        let (term, end) = if let Some(span) = places.next_if(|span| span.start <= index) {
+            (
+                build_place_term(text.get_span(span.clone()), city),
+                span.end.max(index),
+            )
+        } else if let Some(found) = VOCABULARY.find_at(text, index) {
+            (found.values[0], found.span.end)
+        } else {
+            (Some(build_word_term(text, index)), index + 1)
         };
         terms.extend(term.filter(|term| terms.iter().all(|other| other.id != term.id)));
         index = end;
@@ -90,24 +102,20 @@ pub fn extract_terms(text: &TokenizedText, city: &City) -> Vec<Term> {
     terms
 }
 
-fn build_rare_term(text: &TokenizedText, index: usize, city: &City) -> Option<Term> {
+fn build_place_term(name: &str, city: &City) -> Option<Term> {
+    let is_own_city = Gazetteer::get().resolve_city(name, Some(city.state)) == Some(city);
+    (!is_own_city).then(|| Term::new(strip_suffix(name), TermKind::Location))
+}
+
+fn build_word_term(text: &TokenizedText, index: usize) -> Term {
     let word = text.get_word(index);
     if text.is_number(index) {
-        return Some(Term::new(word, TermKind::Number));
-    }
-    if city.names().any(|name| name.eq_ignore_ascii_case(word)) {
-        return None;
-    }
-    let is_location = (text.is_capitalized(index)
-        && index > 0
-        && ["in", "at", "near", "on", "s"].contains(&text.get_word(index - 1)))
-        || ["में", "पर"].contains(&text.get_word(index + 1));
-    let kind = if is_location {
-        TermKind::Location
+        Term::new(word, TermKind::Number)
+    } else if is_venue(text, &(index..index + 1)) {
+        Term::new(strip_suffix(word), TermKind::Location)
     } else {
-        TermKind::Rare
-    };
-    Some(Term::new(strip_suffix(word), kind))
+        Term::new(strip_suffix(word), TermKind::Rare)
+    }
 }
 
 fn strip_suffix(word: &str) -> &str {
