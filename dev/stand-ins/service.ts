@@ -5,6 +5,7 @@ import express, { Router } from 'express';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 
 import { createCorsHandler } from './cors';
+import { createGeminiRouter } from './gemini';
 import { createGoogleRouter } from './google';
 import { createOpenMeteoRouter } from './open-meteo/router';
 import { createOverridesRouter, Overrides } from './overrides';
@@ -51,6 +52,7 @@ export async function startStandInService(options: StandInOptions): Promise<Stan
     .use(overrides.intercept)
     .use('/api', createProxyMiddleware({ target: options.serverUrl }))
     .use('/google', await createGoogleRouter())
+    .use('/gemini', createGeminiRouter())
     .use('/open-meteo', createOpenMeteoRouter())
     .use(createPublishersRouter(url, options.storyCycleEpoch));
   if (options.previewDirectory) app.use(createPreviewRouter(options.previewDirectory));

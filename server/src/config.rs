@@ -7,6 +7,7 @@ use clap::Parser;
 use ipnet::IpNet;
 
 use crate::accounts::GoogleConfig;
+use crate::brief::GeminiConfig;
 use crate::database::DatabaseConfig;
 use crate::news::FeedConfig;
 use crate::posts::ImageConfig;
@@ -40,6 +41,9 @@ pub struct Config {
 
     #[command(flatten)]
     pub feeds: FeedConfig,
+
+    #[command(flatten)]
+    pub gemini: GeminiConfig,
 }
 
 fn parse_network(text: &str) -> Result<IpNet, String> {

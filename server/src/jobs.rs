@@ -11,7 +11,7 @@ use tokio::task::JoinSet;
 use tokio::time::MissedTickBehavior;
 
 use crate::state::AppState;
-use crate::{accounts, news, posts, rate_limit};
+use crate::{accounts, brief, news, posts, rate_limit};
 
 fn list_jobs() -> Vec<Job> {
     vec![
@@ -43,6 +43,7 @@ fn list_jobs() -> Vec<Job> {
             news::group_new_headlines,
         ),
         Job::new("prune_news", Duration::from_hours(1), news::prune_news),
+        Job::new("prune_briefs", Duration::from_hours(1), brief::prune_briefs),
     ]
 }
 

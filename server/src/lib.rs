@@ -1,6 +1,7 @@
 //! HTTP API and background jobs of the Aaspaas app.
 
 pub mod accounts;
+pub mod brief;
 pub mod cli;
 pub mod config;
 pub mod database;

@@ -6,6 +6,7 @@ use std::sync::Arc;
 use sqlx::PgPool;
 
 use crate::accounts::{GoogleVerifier, SessionStore};
+use crate::brief::GeminiClient;
 use crate::config::Config;
 use crate::news::{HeadlineCache, Poller};
 use crate::posts::ImageStore;
@@ -26,6 +27,7 @@ pub struct SharedState {
     pub images: ImageStore,
     pub poller: Poller,
     pub headline_cache: HeadlineCache,
+    pub gemini: Option<GeminiClient>,
 }
 
 impl AppState {
@@ -37,6 +39,7 @@ impl AppState {
             images: ImageStore::new(&config.images)?,
             poller: Poller::new(&config.feeds, pool.clone(), clock.clone())?,
             headline_cache: HeadlineCache::new(pool.clone()),
+            gemini: GeminiClient::new(&config.gemini)?,
             config,
             pool,
             clock,

@@ -38,6 +38,11 @@ pub enum ErrorCode {
     ImageTooLarge,
     ImageLimitReached,
 
+    // Brief
+    BriefUnavailable,
+    BriefLimitReached,
+    RegenerationLimitReached,
+
     // Directory
     ContactLimitReached,
 }

@@ -26,6 +26,7 @@ pub(super) fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::moderation::build_router())
         .merge(crate::directory::build_router())
         .merge(crate::news::build_router())
+        .merge(crate::brief::build_router())
 }
 
 pub fn build_router(state: AppState) -> Router {

@@ -1,6 +1,7 @@
 //! Tests of the real router on PostgreSQL. They are one binary, so the crate is linked once.
 
 mod accounts;
+mod brief;
 mod contacts;
 mod directory;
 mod directory_import;

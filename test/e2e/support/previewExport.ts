@@ -8,7 +8,7 @@ import { LOCAL_DIRECTORY, ROOT_DIRECTORY } from '../../../dev/backend/paths';
 export const PREVIEW_DIRECTORY = path.join(LOCAL_DIRECTORY, 'preview');
 
 const INPUT_HASH_PATH = path.join(PREVIEW_DIRECTORY, 'input-hash');
-const INPUT_DIRECTORIES = ['app', 'core', 'dev', 'device', 'state', 'theme', 'ui'];
+const INPUT_DIRECTORIES = ['app', 'assets', 'core', 'dev', 'device', 'state', 'theme', 'ui'];
 const INPUT_FILES = ['app.json', 'package-lock.json', 'registerApp.tsx'];
 const NON_INPUT_PATTERN = /^dev\/(backend|sample-data|stand-ins)\/|\/\.expo\/|\/node_modules\//;
 

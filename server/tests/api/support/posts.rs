@@ -177,7 +177,7 @@ pub async fn read_array(request: TestRequest, field: &str) -> Vec<Value> {
     body[field].as_array().unwrap().clone()
 }
 
-fn merge_fields(mut object: Value, overrides: Value) -> Value {
+pub fn merge_fields(mut object: Value, overrides: Value) -> Value {
     for (name, value) in overrides.as_object().unwrap() {
         object[name] = value.clone();
     }

@@ -1,0 +1,7 @@
+mod content;
+mod events;
+mod failures;
+mod feedback;
+mod quotas;
+mod sharing;
+mod support;
