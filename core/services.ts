@@ -33,6 +33,11 @@ export interface LocationProvider {
   getCurrentPosition(): Promise<LocationResult>;
 }
 
+export interface PhotoPicker {
+  /** Resolves to the chosen photo as a resized JPEG in base64, or to null when the user cancels. */
+  pickPhoto(): Promise<string | null>;
+}
+
 /** The picker is open while it is mounted. It shows and returns dates in the phone's zone. */
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
@@ -52,5 +57,6 @@ export interface Services {
   identity: IdentityProvider;
   tokenStore: TokenStore;
   location: LocationProvider;
+  photoPicker: PhotoPicker;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -5,6 +5,7 @@ import type { Endpoints, IdentityProvider, Services } from '../core/services';
 import { DeviceStorage } from '../core/storage';
 import { NativeDateTimePicker } from './DateTimePicker';
 import { deviceLocation } from './location';
+import { devicePhotoPicker } from './photoPicker';
 import { secureTokenStore } from './tokenStore';
 
 /** The phone's services. The entry point chooses the addresses and who issues ID tokens. */
@@ -16,6 +17,7 @@ export function createDeviceServices(endpoints: Endpoints, identity: IdentityPro
     storage: new DeviceStorage(AsyncStorage),
     tokenStore: secureTokenStore,
     location: deviceLocation,
+    photoPicker: devicePhotoPicker,
     DateTimePicker: NativeDateTimePicker,
   };
 }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 import { Notice } from './Notice';
 import { Sheet } from './Sheet';
 
@@ -12,12 +12,14 @@ interface FormSheetProps {
   subtitle?: string;
   /** Why the last request failed; shown above the Save button. */
   error?: string;
+  /** Defaults to "Save". */
+  submitLabel?: string;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A sheet for the enclosing Formik form. It is open while mounted and asks before losing input. */
-export function FormSheet({ error, onClose, children, ...titles }: FormSheetProps) {
+export function FormSheet({ error, submitLabel, onClose, children, ...titles }: FormSheetProps) {
   const { t } = useTranslation();
   const { dirty, isSubmitting, handleSubmit } = useFormikContext();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -29,20 +31,19 @@ export function FormSheet({ error, onClose, children, ...titles }: FormSheetProp
       footer={
         <>
           {error && <Notice tone="danger" message={error} />}
-          <Button label={t('save')} loading={isSubmitting} onPress={() => handleSubmit()} />
+          <Button
+            label={submitLabel ?? t('save')}
+            loading={isSubmitting}
+            onPress={() => handleSubmit()}
+          />
         </>
       }
     >
       {children}
       {/* iOS presents a second modal only from inside the first. */}
-      <ConfirmDialog
+      <DiscardDialog
         visible={isConfirmingDiscard}
-        danger
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.cancel')}
-        onConfirm={onClose}
+        onDiscard={onClose}
         onDismiss={() => setIsConfirmingDiscard(false)}
       />
     </Sheet>

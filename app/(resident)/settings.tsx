@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useUser } from '../../state/session';
+import { MyBusinessRow } from '../../ui/business/MyBusinessRow';
+import { ModerationRow } from '../../ui/moderation/ModerationRow';
 import { NewsSettingsGroup } from '../../ui/news/NewsSettingsGroup';
 import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
@@ -21,6 +23,10 @@ export default function SettingsRoute() {
         <TemperatureUnitRow />
       </RowGroup>
       <NewsSettingsGroup />
+      <RowGroup title={t('groups.posts')}>
+        <MyBusinessRow />
+        {user?.role === 'moderator' && <ModerationRow />}
+      </RowGroup>
       <RowGroup title={t('groups.account')}>
         <SignOutRow />
       </RowGroup>

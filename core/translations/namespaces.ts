@@ -1,8 +1,10 @@
 // Each export is one i18next namespace.
 export { area } from './area';
+export { business } from './business';
 export { common } from './common';
 export { directoryEditor } from './directoryEditor';
 export { emergency } from './emergency';
+export { moderation } from './moderation';
 export { news } from './news';
 export { posts } from './posts';
 export { session } from './session';

@@ -3,6 +3,7 @@ import { create as createAxios } from 'axios';
 
 import type { Endpoints, IdentityProvider, Services } from '../../core/services';
 import { DeviceStorage } from '../../core/storage';
+import { devicePhotoPicker } from '../../device/photoPicker';
 import { BrowserDateTimePicker } from './DateTimePicker';
 import { browserLocation } from './location';
 import { browserTokenStore } from './tokenStore';
@@ -16,6 +17,8 @@ export function createPreviewServices(endpoints: Endpoints, identity: IdentityPr
     storage: new DeviceStorage(AsyncStorage),
     tokenStore: browserTokenStore,
     location: browserLocation,
+    // Both of its modules have a browser implementation, so it needs no stand-in.
+    photoPicker: devicePhotoPicker,
     DateTimePicker: BrowserDateTimePicker,
   };
 }

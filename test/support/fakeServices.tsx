@@ -30,6 +30,7 @@ export function createFakeServices(overrides) {
     tokenStore: createMemoryTokenStore(),
     identity: { requestIdToken: jest.fn(async () => 'id-token'), signOut: jest.fn(async () => {}) },
     location: { getCurrentPosition: jest.fn(async () => ({ status: 'permissionDenied' })) },
+    photoPicker: { pickPhoto: jest.fn(async () => null) },
     DateTimePicker: jest.fn(() => null),
     ...overrides,
   };

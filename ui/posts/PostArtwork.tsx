@@ -12,6 +12,8 @@ interface PostArtworkProps {
   /** A `thumbnail` is square and loads the small image; a `cover` fills its parent's width. */
   variant: 'thumbnail' | 'cover';
   height: number;
+  /** `contain` shows the whole photo, which a review needs. Defaults to cropping. */
+  contentFit?: 'cover' | 'contain';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -42,7 +44,13 @@ function CoverOrnaments({ kind, color }: { kind: PostSummary['kind']; color: str
 }
 
 /** The post's photo over its category's drawing, which shows while no photo is available. */
-export function PostArtwork({ post, variant, height, style }: PostArtworkProps) {
+export function PostArtwork({
+  post,
+  variant,
+  height,
+  contentFit = 'cover',
+  style,
+}: PostArtworkProps) {
   const api = useApi();
   const { icon, tone } = categoryStyles[post.category];
   const { text, tint } = useAppTheme().palette.tones[tone];
@@ -57,9 +65,9 @@ export function PostArtwork({ post, variant, height, style }: PostArtworkProps) 
         <Image
           source={api.getImageSource(imagePath)}
           recyclingKey={imagePath}
-          contentFit="cover"
+          contentFit={contentFit}
           transition={motion.fadeDurationMs}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, contentFit === 'contain' && { backgroundColor: tint }]}
         />
       )}
     </View>
