@@ -1,5 +1,6 @@
 // One import per icon: the package root would add about 1,500 icons to the bundle.
 export { AmbulanceIcon as ambulance } from 'phosphor-react-native/src/icons/Ambulance';
+export { ArrowBendUpRightIcon as arrowBendUpRight } from 'phosphor-react-native/src/icons/ArrowBendUpRight';
 export { ArrowSquareOutIcon as arrowSquareOut } from 'phosphor-react-native/src/icons/ArrowSquareOut';
 export { ArrowsClockwiseIcon as arrowsClockwise } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 export { BabyIcon as baby } from 'phosphor-react-native/src/icons/Baby';

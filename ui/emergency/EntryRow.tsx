@@ -55,7 +55,7 @@ export function EntryRow({ entry, distanceKm, onPress }: RankedEntry & { onPress
     <ListRow title={name} caption={joinCaption(distance, t('entry.noPhone'))} onPress={onPress}>
       {point && (
         <RoundButton
-          icon="navigationArrow"
+          icon="arrowBendUpRight"
           label={t('entry.directionsTo', { name })}
           onPress={() => mapsApp.showPlace(point, name)}
         />

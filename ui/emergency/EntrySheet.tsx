@@ -55,7 +55,7 @@ export function EntrySheet({ entry, onClose }: { entry: DirectoryEntry; onClose:
           />
           {point && (
             <Button
-              icon="navigationArrow"
+              icon="arrowBendUpRight"
               variant="outlined"
               label={t('entry.directions')}
               onPress={closeAfter(() => mapsApp.showPlace(point, name))}

@@ -18,7 +18,7 @@ use crate::extract::{Json, Path, Query};
 use crate::geo::Point;
 use crate::places::City;
 use crate::state::AppState;
-use crate::validation::Validator;
+use crate::validation::{Validator, normalize_phone};
 
 const MAX_RESULT_COUNT: usize = 100;
 
@@ -78,6 +78,7 @@ async fn search_directory(
     let mut validator = Validator::default();
     let text = validator.check_text("q", &query.q.unwrap_or_default(), 0..=MAX_NAME_LENGTH);
     validator.finish()?;
+    let phone = normalize_phone(&text);
 
     let mut entries = sqlx::query_as!(
         DirectoryEntry,
@@ -86,13 +87,15 @@ async fn search_directory(
            FROM directory_entries
            WHERE city = $1 AND state = $2 AND deleted_at IS NULL
              AND ($3::text IS NULL OR service_type = $3)
-             AND strpos(lower(concat_ws(' ', name, name_hi, address, phone)), lower($4)) > 0
+             AND (strpos(lower(concat_ws(' ', name, name_hi, address)), lower($4)) > 0
+                  OR strpos(phone, $5) > 0)
            ORDER BY checked_at NULLS FIRST, name, id
-           LIMIT $5"#,
+           LIMIT $6"#,
         city.name,
         city.state,
         query.service_type as Option<ServiceType>,
         text,
+        phone.as_deref().map(remove_phone_prefix),
         MAX_RESULT_COUNT as i64 + 1,
     )
     .fetch_all(&state.pool)
@@ -186,6 +189,12 @@ async fn delete_directory_entry(
     .execute(&state.pool)
     .await?;
     require_changed_entry(result.rows_affected())
+}
+
+/// Stored numbers start with `+91`, `0` or neither, whichever their source used.
+fn remove_phone_prefix(phone: &str) -> &str {
+    let subscriber_number = phone.strip_prefix("+91").or(phone.strip_prefix('0'));
+    subscriber_number.unwrap_or(phone)
 }
 
 fn require_changed_entry(row_count: u64) -> ApiResult<StatusCode> {

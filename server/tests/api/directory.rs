@@ -131,6 +131,17 @@ async fn search_matches_text_literally_in_any_case(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn search_finds_a_number_typed_with_another_prefix(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let moderator = app.sign_in_moderator("meera").await;
+    add_entry(&moderator, "Town Post").await;
+
+    let path = "/moderation/directory?city=Lucknow&q=%2B91%2052200-00101";
+
+    assert_eq!(get_entries(&moderator, path).await.len(), 1);
+}
+
+#[sqlx::test]
 async fn search_says_when_more_entries_match(pool: PgPool) {
     insert_large_entries(&pool, 101).await;
     let app = TestApp::start(pool).await;
