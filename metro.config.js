@@ -1,3 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+// The map's tiles and glyphs.
+config.resolver.assetExts.push('pmtiles', 'pbf');
+
+module.exports = config;

@@ -49,6 +49,12 @@ export interface DateTimePickerProps {
   onDismiss: () => void;
 }
 
+/** A still map with a pin at its centre. It fills its parent. */
+export interface PinMapProps {
+  point: Point;
+  accessibilityLabel: string;
+}
+
 /** Everything outside the JavaScript runtime. An entry point hands the implementations in. */
 export interface Services {
   endpoints: Endpoints;
@@ -59,4 +65,5 @@ export interface Services {
   location: LocationProvider;
   photoPicker: PhotoPicker;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  PinMap: ComponentType<PinMapProps>;
 }

@@ -6,6 +6,7 @@ import { DeviceStorage } from '../core/storage';
 import { NativeDateTimePicker } from './DateTimePicker';
 import { deviceLocation } from './location';
 import { devicePhotoPicker } from './photoPicker';
+import { NativePinMap } from './PinMap';
 import { secureTokenStore } from './tokenStore';
 
 /** The phone's services. The entry point chooses the addresses and who issues ID tokens. */
@@ -19,5 +20,6 @@ export function createDeviceServices(endpoints: Endpoints, identity: IdentityPro
     location: deviceLocation,
     photoPicker: devicePhotoPicker,
     DateTimePicker: NativeDateTimePicker,
+    PinMap: NativePinMap,
   };
 }

@@ -4,6 +4,7 @@ export { business } from './business';
 export { common } from './common';
 export { directoryEditor } from './directoryEditor';
 export { emergency } from './emergency';
+export { map } from './map';
 export { moderation } from './moderation';
 export { news } from './news';
 export { posts } from './posts';

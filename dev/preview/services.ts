@@ -6,6 +6,7 @@ import { DeviceStorage } from '../../core/storage';
 import { devicePhotoPicker } from '../../device/photoPicker';
 import { BrowserDateTimePicker } from './DateTimePicker';
 import { browserLocation } from './location';
+import { BrowserPinMap } from './PinMap';
 import { browserTokenStore } from './tokenStore';
 
 /** Services for the browser preview, with stand-ins for the modules that only a phone has. */
@@ -20,5 +21,6 @@ export function createPreviewServices(endpoints: Endpoints, identity: IdentityPr
     // Both of its modules have a browser implementation, so it needs no stand-in.
     photoPicker: devicePhotoPicker,
     DateTimePicker: BrowserDateTimePicker,
+    PinMap: BrowserPinMap,
   };
 }

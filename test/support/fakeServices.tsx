@@ -32,6 +32,7 @@ export function createFakeServices(overrides) {
     location: { getCurrentPosition: jest.fn(async () => ({ status: 'permissionDenied' })) },
     photoPicker: { pickPhoto: jest.fn(async () => null) },
     DateTimePicker: jest.fn(() => null),
+    PinMap: jest.fn(() => null),
     ...overrides,
   };
 }

@@ -1,0 +1,9 @@
+declare module '*.pmtiles' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.pbf' {
+  const assetId: number;
+  export default assetId;
+}

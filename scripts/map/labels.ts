@@ -1,0 +1,30 @@
+import { parsePoint, type Point } from '../gazetteer/geometry';
+import { createNearestFinder } from '../gazetteer/spatial-index';
+import { readRows } from '../gazetteer/tables';
+
+export interface Label {
+  name: string;
+  /** When labels collide, the lower rank is drawn. */
+  rank: number;
+  point: Point;
+}
+
+const GAZETTEER_DIRECTORY = '../../server/data/gazetteer';
+/** The upper-case kinds of localities.tsv, which are the precisely located ones, by rank. */
+const KINDS = ['N', 'T', 'P', 'V'];
+/** Post offices are often named after a building, so a neighbourhood hides those around it. */
+const NEIGHBOURHOOD_RADIUS_KM = 2;
+
+export function readLabels(): Label[] {
+  const labels = readRows(`${GAZETTEER_DIRECTORY}/localities.tsv`)
+    .filter(([, , , kind = '']) => KINDS.includes(kind))
+    .map(([name = '', , point = '', kind = '']) => ({
+      name,
+      rank: KINDS.indexOf(kind),
+      point: parsePoint(point),
+    }));
+  const findNeighbourhood = createNearestFinder(labels.filter((label) => label.rank === 0));
+  return labels.filter(
+    (label) => label.rank === 0 || !findNeighbourhood(label.point, NEIGHBOURHOOD_RADIUS_KM),
+  );
+}
