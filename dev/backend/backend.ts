@@ -55,6 +55,8 @@ async function prepareEnvironment(options: BackendOptions, standInUrl: string) {
   return {
     GOOGLE_CLIENT_IDS: GOOGLE_CLIENT_ID,
     GOOGLE_JWKS_URL: `${standInUrl}/google${GOOGLE_KEY_SET_PATH}`,
+    OPERATOR_NAME: 'Example Operator',
+    OPERATOR_EMAIL: 'privacy@example.test',
     GEMINI_API_KEY: 'stand-in',
     GEMINI_BASE_URL: `${standInUrl}/gemini`,
     FEED_CATALOG_PATH: catalogPath,

@@ -9,6 +9,7 @@ use ipnet::IpNet;
 use crate::accounts::GoogleConfig;
 use crate::brief::GeminiConfig;
 use crate::database::DatabaseConfig;
+use crate::legal::Operator;
 use crate::news::FeedConfig;
 use crate::posts::ImageConfig;
 
@@ -32,6 +33,9 @@ pub struct Config {
     /// Comma-separated addresses or CIDR ranges of the proxies whose X-Forwarded-For is trusted.
     #[arg(long, env, value_delimiter = ',', value_parser = parse_network)]
     pub trusted_proxy_addresses: Vec<IpNet>,
+
+    #[command(flatten)]
+    pub operator: Operator,
 
     #[command(flatten)]
     pub google: GoogleConfig,

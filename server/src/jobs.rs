@@ -12,9 +12,25 @@ use tokio::time::MissedTickBehavior;
 
 use crate::state::AppState;
 use crate::{accounts, brief, news, posts, rate_limit};
+use crate::{accounts, deletion, news, notifications, posts, rate_limit};
 
 fn list_jobs() -> Vec<Job> {
     vec![
+        Job::new(
+            "purge_deleted_accounts",
+            Duration::from_mins(1),
+            deletion::purge_deleted_accounts,
+        ),
+        Job::new(
+            "queue_breaking_stories",
+            Duration::from_mins(1),
+            notifications::queue_breaking_stories,
+        ),
+        Job::new(
+            "delete_old_notifications",
+            Duration::from_hours(1),
+            notifications::delete_old_notifications,
+        ),
         Job::new(
             "prune_rate_limits",
             Duration::from_mins(1),

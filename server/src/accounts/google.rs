@@ -25,6 +25,7 @@ const MIN_FETCH_INTERVAL: TimeDelta = TimeDelta::minutes(1);
 #[derive(Debug, Clone, clap::Args)]
 pub struct GoogleConfig {
     /// Comma-separated OAuth client ids that are accepted as the audience of an ID token.
+    /// The first is the web client id, which the public deletion page signs in with.
     #[arg(long, env, required = true, value_delimiter = ',', value_parser = parse_non_blank)]
     pub google_client_ids: Vec<String>,
 

@@ -20,12 +20,17 @@ const RENEWAL_INTERVAL: TimeDelta = TimeDelta::days(1);
 const CACHE_LIFETIME: TimeDelta = TimeDelta::seconds(5);
 const CACHE_CAPACITY: u64 = 50_000;
 
+/// Identifies a session. As an extractor it does not authenticate: use it beside `CurrentAccount`.
 #[derive(Clone, Copy, PartialEq, Eq, Hash)]
 pub struct TokenHash([u8; 32]);
 
 impl TokenHash {
     pub fn new(token: &str) -> Self {
         Self(Sha256::digest(token).into())
+    }
+
+    pub fn as_bytes(&self) -> &[u8] {
+        &self.0
     }
 }
 
@@ -63,7 +68,7 @@ impl SessionStore {
         let token_hash = TokenHash::new(&token);
         sqlx::query!(
             "INSERT INTO sessions (token_hash, account_id, expires_at) VALUES ($1, $2, $3)",
-            &token_hash.0,
+            token_hash.as_bytes(),
             account_id,
             now + SESSION_LIFETIME,
         )
@@ -101,9 +106,12 @@ impl SessionStore {
     }
 
     pub async fn revoke_session(&self, token_hash: TokenHash) -> sqlx::Result<()> {
-        sqlx::query!("DELETE FROM sessions WHERE token_hash = $1", &token_hash.0)
-            .execute(&self.pool)
-            .await?;
+        sqlx::query!(
+            "DELETE FROM sessions WHERE token_hash = $1",
+            token_hash.as_bytes()
+        )
+        .execute(&self.pool)
+        .await?;
         self.invalidate_cache();
         Ok(())
     }
@@ -122,7 +130,7 @@ impl SessionStore {
             r#"SELECT accounts.id, accounts.role AS "role: Role", sessions.expires_at
             FROM sessions JOIN accounts ON accounts.id = sessions.account_id
             WHERE token_hash = $1 AND expires_at > $2 AND deletion_requested_at IS NULL"#,
-            &token_hash.0,
+            token_hash.as_bytes(),
             now,
         )
         .fetch_optional(&self.pool)
@@ -135,7 +143,7 @@ impl SessionStore {
         if renewed_expiry - session.expires_at >= RENEWAL_INTERVAL {
             sqlx::query!(
                 "UPDATE sessions SET expires_at = $2 WHERE token_hash = $1",
-                &token_hash.0,
+                token_hash.as_bytes(),
                 renewed_expiry
             )
             .execute(&self.pool)

@@ -42,6 +42,19 @@ pub async fn upsert_account(
     .await
 }
 
+pub async fn find_account_id(
+    pool: &PgPool,
+    identity: &GoogleIdentity,
+) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT id FROM accounts WHERE provider = $1 AND subject = $2 AND deletion_requested_at IS NULL",
+        GOOGLE_PROVIDER,
+        identity.subject,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
 pub async fn find_user(pool: &PgPool, account_id: Uuid) -> sqlx::Result<Option<User>> {
     sqlx::query_as!(
         User,

@@ -9,9 +9,9 @@ use utoipa_axum::routes;
 
 use super::entry::DirectoryEntry;
 use crate::accounts::CurrentAccount;
-use crate::error::{ApiError, ApiResult, FieldErrorCode};
+use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Query};
-use crate::places::{City, Gazetteer};
+use crate::places::{City, require_city};
 use crate::state::AppState;
 
 const MAX_ENTRY_COUNT: i64 = 4000;
@@ -47,12 +47,6 @@ async fn get_directory(
     let mut entries = load_ranked_entries(&state.pool, city).await?;
     entries.truncate(count_fitting_entries(&entries).map_err(ApiError::internal)?);
     Ok(Json(Directory { entries }))
-}
-
-pub(super) fn require_city(name: &str, state: Option<&str>) -> ApiResult<&'static City> {
-    Gazetteer::get()
-        .resolve_city(name, state)
-        .ok_or_else(|| ApiError::invalid_field("city", FieldErrorCode::UnknownCity))
 }
 
 async fn load_ranked_entries(pool: &PgPool, city: &City) -> sqlx::Result<Vec<DirectoryEntry>> {

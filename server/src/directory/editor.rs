@@ -8,7 +8,6 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::city::require_city;
 use super::entry::{
     DirectoryEntry, MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH, ServiceType, is_near_city,
 };
@@ -17,6 +16,7 @@ use crate::error::{ApiError, ApiResult, FieldErrorCode};
 use crate::extract::{Json, Path, Query};
 use crate::geo::Point;
 use crate::places::City;
+use crate::places::require_city;
 use crate::state::AppState;
 use crate::validation::{Validator, normalize_phone};
 

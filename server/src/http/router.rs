@@ -27,6 +27,8 @@ pub(super) fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::directory::build_router())
         .merge(crate::news::build_router())
         .merge(crate::brief::build_router())
+        .merge(crate::legal::build_router())
+        .merge(crate::notifications::build_router())
 }
 
 pub fn build_router(state: AppState) -> Router {

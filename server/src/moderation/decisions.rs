@@ -13,6 +13,7 @@ use uuid::Uuid;
 use crate::accounts::Moderator;
 use crate::error::{ApiError, ApiResult, ErrorCode, FieldErrorCode};
 use crate::extract::{Json, Path};
+use crate::notifications;
 use crate::posts::{PostAction, PostRecord, PostStatus, lock_post};
 use crate::state::AppState;
 use crate::validation::Validator;
@@ -123,6 +124,9 @@ async fn decide_post(
     )
     .execute(&mut *transaction)
     .await?;
+    if decision.action == DecisionAction::Approve {
+        notifications::queue_event(&mut transaction, id, now).await?;
+    }
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }

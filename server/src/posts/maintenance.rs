@@ -53,10 +53,17 @@ pub async fn unpublish_account_content(
     Ok(())
 }
 
-/// Removes what deleting the account's row does not: its stored images and its text in the audit
-/// log. Call it before deleting the row. It is idempotent.
+/// Removes what deleting the account's row does not: its stored images, the reasons that it gave as a
+/// moderator, and its text in the audit log. Call it before deleting the row. It is idempotent.
 pub async fn purge_account_content(state: &AppState, account_id: Uuid) -> anyhow::Result<()> {
     remove_account_images(state, account_id).await?;
+    sqlx::query!(
+        "UPDATE posts SET status_reason = NULL FROM moderation_decisions decision
+        WHERE decision.moderator_id = $1 AND posts.id = decision.post_id AND posts.status_reason = decision.reason",
+        account_id,
+    )
+    .execute(&state.pool)
+    .await?;
     sqlx::query!(
         "UPDATE moderation_decisions
         SET reason = NULL, post_title = CASE WHEN owner_id = $1 THEN NULL ELSE post_title END

@@ -3,13 +3,17 @@
 mod accounts;
 mod brief;
 mod contacts;
+mod deletion;
 mod directory;
 mod directory_import;
 mod google_sign_in;
 mod http;
 mod moderation;
 mod news;
+mod notifications;
 mod places;
 mod posts;
+mod process;
+mod public_pages;
 mod rate_limits;
 mod support;
