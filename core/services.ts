@@ -1,7 +1,10 @@
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { ApiClient } from './api/client';
 import type { Point } from './geo';
+import type { Notifier } from './notifications/notifier';
+import type { PushGateway } from './notifications/pushGateway';
 import type { DeviceStorage } from './storage';
 
 export interface Endpoints {
@@ -64,6 +67,8 @@ export interface Services {
   tokenStore: TokenStore;
   location: LocationProvider;
   photoPicker: PhotoPicker;
+  notifier: Notifier;
+  createPushGateway: (api: ApiClient) => PushGateway;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   PinMap: ComponentType<PinMapProps>;
 }

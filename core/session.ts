@@ -6,7 +6,10 @@ import type { Services } from './services';
 /** How a session ended. */
 export type SessionEnd = 'signedOut' | 'expired' | 'deleted';
 
-type SessionServices = Pick<Services, 'endpoints' | 'http' | 'storage' | 'identity' | 'tokenStore'>;
+type SessionServices = Pick<
+  Services,
+  'endpoints' | 'http' | 'storage' | 'identity' | 'tokenStore' | 'notifier'
+>;
 
 export interface SessionListener {
   /** Receives a client for the new token, or null when no session is left. */
@@ -89,9 +92,10 @@ export class SessionManager {
   }
 
   private async endSession(reason: SessionEnd): Promise<void> {
-    const { identity, storage, tokenStore } = this.services;
+    const { identity, notifier, storage, tokenStore } = this.services;
     this.setToken(null);
     this.listener.onEnd(reason);
+    notifier.reset().catch((error: unknown) => console.warn('Notifications were not reset', error));
     if (reason === 'expired') return tokenStore.clear();
     await Promise.all([
       storage.removeByPrefix(reason === 'deleted' ? '' : 'account/'),

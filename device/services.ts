@@ -1,17 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create as createAxios } from 'axios';
 
+import { pollInBackground } from '../core/notifications/polling';
+import { createOutboxGateway } from '../core/notifications/pushGateway';
 import type { Endpoints, IdentityProvider, Services } from '../core/services';
 import { DeviceStorage } from '../core/storage';
+import { phoneLanguage } from '../state/language';
 import { NativeDateTimePicker } from './DateTimePicker';
 import { deviceLocation } from './location';
 import { devicePhotoPicker } from './photoPicker';
 import { NativePinMap } from './PinMap';
+import { deviceNotifier, registerNotificationHandlers } from './notifier';
 import { secureTokenStore } from './tokenStore';
 
 /** The phone's services. The entry point chooses the addresses and who issues ID tokens. */
 export function createDeviceServices(endpoints: Endpoints, identity: IdentityProvider): Services {
-  return {
+  const services: Services = {
     endpoints,
     identity,
     http: createAxios(),
@@ -19,7 +23,11 @@ export function createDeviceServices(endpoints: Endpoints, identity: IdentityPro
     tokenStore: secureTokenStore,
     location: deviceLocation,
     photoPicker: devicePhotoPicker,
+    notifier: deviceNotifier,
+    createPushGateway: createOutboxGateway,
     DateTimePicker: NativeDateTimePicker,
     PinMap: NativePinMap,
   };
+  registerNotificationHandlers(() => pollInBackground(services, phoneLanguage));
+  return services;
 }

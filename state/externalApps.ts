@@ -22,6 +22,13 @@ export function useDialler(): (phone: string) => void {
   return (phone) => openUrl(`tel:${phone}`, t('noDialler', { phone: formatPhone(phone) }));
 }
 
+/** Returns a function that opens the email app with a new message to an address. */
+export function useEmailApp(): (email: string) => void {
+  const { t } = useTranslation('legal');
+  const openUrl = useUrlOpener();
+  return (email) => openUrl(`mailto:${email}`, t('noMailApp', { email }));
+}
+
 export interface MapsApp {
   showPlace(point: Point, name: string): void;
   /** Searches around the position that the maps app finds itself, so ours stays on the phone. */

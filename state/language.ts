@@ -4,7 +4,9 @@ import type { Language } from '../core/language';
 import { languageValue, selectDefaultLanguage } from '../core/preferences';
 import { useStoredValue, useStoredValueUpdater } from './storedValue';
 
-const phoneLanguage = selectDefaultLanguage(getLocales().map((locale) => locale.languageCode));
+export const phoneLanguage = selectDefaultLanguage(
+  getLocales().map((locale) => locale.languageCode),
+);
 
 export function useLanguage(): Language {
   return useStoredValue(languageValue) ?? phoneLanguage;

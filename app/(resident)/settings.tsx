@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useUser } from '../../state/session';
 import { MyBusinessRow } from '../../ui/business/MyBusinessRow';
+import { AboutRow, DeleteAccountRow, PrivacyRow } from '../../ui/legal/SettingsRows';
 import { ModerationRow } from '../../ui/moderation/ModerationRow';
 import { NewsSettingsGroup } from '../../ui/news/NewsSettingsGroup';
+import { NotificationSettings } from '../../ui/notifications/NotificationSettings';
 import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
 import { AppearanceRow, AreaRow, LanguageRow } from '../../ui/settings/PreferenceRows';
@@ -22,13 +24,19 @@ export default function SettingsRoute() {
         <AppearanceRow />
         <TemperatureUnitRow />
       </RowGroup>
+      <NotificationSettings />
       <NewsSettingsGroup />
       <RowGroup title={t('groups.posts')}>
         <MyBusinessRow />
         {user?.role === 'moderator' && <ModerationRow />}
       </RowGroup>
+      <RowGroup title={t('groups.about')}>
+        <PrivacyRow />
+        <AboutRow />
+      </RowGroup>
       <RowGroup title={t('groups.account')}>
         <SignOutRow />
+        <DeleteAccountRow />
       </RowGroup>
     </Screen>
   );

@@ -1,12 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create as createAxios } from 'axios';
 
+import { createOutboxGateway } from '../../core/notifications/pushGateway';
 import type { Endpoints, IdentityProvider, Services } from '../../core/services';
 import { DeviceStorage } from '../../core/storage';
 import { devicePhotoPicker } from '../../device/photoPicker';
 import { BrowserDateTimePicker } from './DateTimePicker';
 import { browserLocation } from './location';
 import { BrowserPinMap } from './PinMap';
+import { createBrowserNotifier } from './notifier';
 import { browserTokenStore } from './tokenStore';
 
 /** Services for the browser preview, with stand-ins for the modules that only a phone has. */
@@ -20,6 +22,8 @@ export function createPreviewServices(endpoints: Endpoints, identity: IdentityPr
     location: browserLocation,
     // Both of its modules have a browser implementation, so it needs no stand-in.
     photoPicker: devicePhotoPicker,
+    notifier: createBrowserNotifier(),
+    createPushGateway: createOutboxGateway,
     DateTimePicker: BrowserDateTimePicker,
     PinMap: BrowserPinMap,
   };

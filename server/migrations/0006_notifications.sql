@@ -44,12 +44,13 @@ CREATE TABLE notifications (
     post_id uuid REFERENCES posts (id) ON DELETE CASCADE,
     story_id bigint,
     story_language text,
+    story_headline_id bigint,
     story_title text,
     story_link text,
     story_source_name text,
     CONSTRAINT notifications_subject_check CHECK (num_nonnulls(notice_id, post_id, story_id) = 1),
     CONSTRAINT notifications_story_check
-        CHECK (num_nonnulls(story_id, story_language, story_title, story_link, story_source_name) IN (0, 5)),
+        CHECK (num_nonnulls(story_id, story_language, story_headline_id, story_title, story_link, story_source_name) IN (0, 6)),
     CONSTRAINT notifications_notice_key UNIQUE (notice_id),
     CONSTRAINT notifications_post_key UNIQUE (post_id, city, state),
     CONSTRAINT notifications_story_key UNIQUE (story_id, city, state)

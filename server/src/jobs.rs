@@ -11,8 +11,7 @@ use tokio::task::JoinSet;
 use tokio::time::MissedTickBehavior;
 
 use crate::state::AppState;
-use crate::{accounts, brief, news, posts, rate_limit};
-use crate::{accounts, deletion, news, notifications, posts, rate_limit};
+use crate::{accounts, brief, deletion, news, notifications, posts, rate_limit};
 
 fn list_jobs() -> Vec<Job> {
     vec![

@@ -1,4 +1,5 @@
 import { DeviceStorage } from '../../core/storage';
+import { FakeNotifier, FakePushGateway } from './fakeNotifications';
 
 export function createMemoryBackend(rows = new Map()) {
   return {
@@ -31,6 +32,8 @@ export function createFakeServices(overrides) {
     identity: { requestIdToken: jest.fn(async () => 'id-token'), signOut: jest.fn(async () => {}) },
     location: { getCurrentPosition: jest.fn(async () => ({ status: 'permissionDenied' })) },
     photoPicker: { pickPhoto: jest.fn(async () => null) },
+    notifier: new FakeNotifier(),
+    createPushGateway: () => new FakePushGateway(),
     DateTimePicker: jest.fn(() => null),
     PinMap: jest.fn(() => null),
     ...overrides,

@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { HomeOfflineBanner } from '../../../ui/home/HomeOfflineBanner';
 import { HomeTopBar } from '../../../ui/home/HomeTopBar';
 import { TopStoriesCard } from '../../../ui/news/TopStoriesCard';
+import { HomeNotices } from '../../../ui/notifications/HomeNotices';
 import { Screen } from '../../../ui/Screen';
 import { WeatherStrip } from '../../../ui/weather/WeatherStrip';
 
@@ -16,6 +17,7 @@ export default function HomeRoute() {
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <HomeOfflineBanner />
+      <HomeNotices />
       <WeatherStrip />
       <TopStoriesCard />
     </Screen>

@@ -22,6 +22,7 @@ struct BreakingStory {
     city: String,
     state: String,
     language: String,
+    headline_id: i64,
     title: String,
     link: String,
     source_name: String,
@@ -57,9 +58,9 @@ async fn find_confirmed_stories(
 ) -> sqlx::Result<Vec<BreakingStory>> {
     sqlx::query_as!(
         BreakingStory,
-        r#"SELECT story_id AS "story_id!", city, state, language, title, link, source_name FROM (
+        r#"SELECT story_id AS "story_id!", city, state, language, headline_id, title, link, source_name FROM (
             SELECT DISTINCT ON (listing.story_id, listing.city, listing.state)
-                listing.story_id, listing.city, listing.state, listing.language,
+                listing.story_id, listing.city, listing.state, listing.language, listing.headline_id,
                 report.title, report.link, report.source_name, report.topic, report.published_at
             FROM headlines report
             JOIN headline_cities listing ON listing.headline_id = report.id
@@ -93,11 +94,12 @@ async fn insert_within_limit(
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "INSERT INTO notifications
-            (city, state, story_language, story_id, story_title, story_link, story_source_name, created_at, expires_at)
-        SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9
-        WHERE $10 > (
+            (city, state, story_language, story_id, story_title, story_link, story_source_name,
+            story_headline_id, created_at, expires_at)
+        SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, $10
+        WHERE $11 > (
             SELECT count(*) FROM notifications
-            WHERE city = $1 AND state = $2 AND story_language = $3 AND created_at >= $11
+            WHERE city = $1 AND state = $2 AND story_language = $3 AND created_at >= $12
         )
         ON CONFLICT ON CONSTRAINT notifications_story_key DO NOTHING",
         story.city,
@@ -107,6 +109,7 @@ async fn insert_within_limit(
         story.title,
         story.link,
         story.source_name,
+        story.headline_id,
         lifetime.start,
         lifetime.end,
         DAILY_LIMIT,

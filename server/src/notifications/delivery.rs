@@ -16,6 +16,7 @@ use crate::accounts::{CurrentAccount, TokenHash};
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Query};
 use crate::language::Language;
+use crate::news::HeadlineId;
 use crate::state::AppState;
 
 /// Per kind and response. Beyond it, the oldest are skipped.
@@ -56,6 +57,7 @@ struct NoticeNotification {
 struct StoryNotification {
     id: i64,
     expires_at: DateTime<Utc>,
+    headline_id: HeadlineId,
     title: String,
     link: String,
     source_name: String,
@@ -159,7 +161,8 @@ async fn load_stories(
 ) -> sqlx::Result<Vec<StoryNotification>> {
     sqlx::query_as!(
         StoryNotification,
-        r#"SELECT id, expires_at, story_title AS "title!", story_link AS "link!", story_source_name AS "source_name!"
+        r#"SELECT id, expires_at, story_headline_id AS "headline_id!", story_title AS "title!",
+            story_link AS "link!", story_source_name AS "source_name!"
         FROM notifications
         WHERE city = $1 AND state = $2 AND id BETWEEN $3 AND $4 AND expires_at > $5 AND story_language = $7
         ORDER BY id DESC LIMIT $6"#,

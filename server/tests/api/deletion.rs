@@ -53,7 +53,7 @@ async fn create_account_with_all_data(fixture: &PostFixture) -> TestUser {
 
     let image_id = read_id(user.post("/images").bytes(create_png().into())).await;
     let event = json!({ "kind": "event", "title": MARKER, "description": MARKER, "address": MARKER, "imageId": image_id });
-    fixture.create_live_post_as(&user, event).await;
+    let event_id = fixture.create_live_post_as(&user, event).await;
     send_notice(&user, &format!("Notice by {MARKER}")).await;
 
     let live_id = fixture.create_live_post(json!({})).await;
@@ -73,7 +73,29 @@ async fn create_account_with_all_data(fixture: &PostFixture) -> TestUser {
     ] {
         request.expect_success().await;
     }
+    insert_brief_rows(&fixture.app.state.pool, user.id, event_id).await;
     user
+}
+
+/// Stores a brief that quotes the event, with the account's quota and feedback rows.
+async fn insert_brief_rows(pool: &PgPool, account_id: Uuid, event_id: Uuid) {
+    sqlx::query(
+        "WITH brief AS (
+            INSERT INTO briefs (request_key, event_ids, content, started_at)
+            VALUES ('', ARRAY[$2], to_jsonb($3::text), now()), ('other', '{}', '{}', now())
+            RETURNING id
+        ), quota AS (
+            INSERT INTO brief_quotas (account_id, day) VALUES ($1, current_date)
+        )
+        INSERT INTO brief_feedback (brief_id, account_id, is_helpful, updated_at)
+        SELECT id, $1, true, now() FROM brief",
+    )
+    .bind(account_id)
+    .bind(event_id)
+    .bind(MARKER)
+    .execute(pool)
+    .await
+    .unwrap();
 }
 
 async fn delete_and_purge(app: &TestApp, user: &TestUser) {

@@ -1,0 +1,1 @@
+export { NoticeComposerScreen as default } from '../../../ui/notifications/NoticeComposerScreen';

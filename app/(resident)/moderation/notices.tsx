@@ -1,0 +1,1 @@
+export { NoticeListScreen as default } from '../../../ui/notifications/NoticeListScreen';

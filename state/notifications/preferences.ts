@@ -1,0 +1,65 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { pollNotifications, registerInstallation } from '../../core/notifications/polling';
+import {
+  needsPolling,
+  preferencesValue,
+  syncPreferences,
+  type NotificationPreferences,
+} from '../../core/notifications/preferences';
+import { MINUTE_MS } from '../../core/time';
+import { useArea, useAreaList } from '../area';
+import { useLanguage } from '../language';
+import { useServices } from '../services';
+import { useApi } from '../session';
+import { useStoredValue, useStoredValueUpdater } from '../storedValue';
+
+const SYNC_QUERY_KEY = ['notificationSync'];
+const FOREGROUND_POLL_INTERVAL_MS = 2 * MINUTE_MS;
+
+/** The area that notifications are about. */
+export function usePrimaryArea() {
+  const currentArea = useArea();
+  return useAreaList().primary ?? currentArea;
+}
+
+/** Syncs the preferences, registers the city and polls: on launch, foreground and reconnect. */
+export function useNotificationSync() {
+  const services = useServices();
+  const api = useApi();
+  const language = useLanguage();
+  const { city, state } = usePrimaryArea();
+  const { preferences, isUnsent } = useStoredValue(preferencesValue);
+
+  return useQuery({
+    queryKey: [...SYNC_QUERY_KEY, city, state, language],
+    staleTime: 0,
+    gcTime: 0,
+    refetchInterval: (isUnsent || needsPolling(preferences)) && FOREGROUND_POLL_INTERVAL_MS,
+    queryFn: async ({ signal }) => {
+      const { storage } = services;
+      await syncPreferences(storage, api, signal);
+      if (!signal.aborted && needsPolling(storage.read(preferencesValue).preferences)) {
+        await registerInstallation(storage, services.createPushGateway(api), { city, state });
+        await pollNotifications(services, api, language);
+      }
+      return null;
+    },
+  });
+}
+
+/** Returns a function that applies a change on this device at once, and then sends it. */
+export function useUpdateNotificationPreferences(): (
+  change: Partial<NotificationPreferences>,
+) => void {
+  const queryClient = useQueryClient();
+  const updateStored = useStoredValueUpdater(preferencesValue);
+  return (change) => {
+    updateStored(({ preferences }) => ({
+      preferences: { ...preferences, ...change },
+      isUnsent: true,
+    }));
+    // Invalidation alone would join a first sync that is still in flight, without this change.
+    void queryClient.resetQueries({ queryKey: SYNC_QUERY_KEY });
+  };
+}
