@@ -41,12 +41,14 @@ function buildBreakingNotifications(
       body: text,
       target: { screen: 'home' },
     })),
-    ...selectUnexpired(stories, now).map<LocalNotification>(({ title, sourceName, headlineId, link }) => ({
-      channel: 'breaking',
-      title: t('titles.story', { city }),
-      body: `${title} · ${sourceName}`,
-      target: { screen: 'news', article: { id: headlineId, link } },
-    })),
+    ...selectUnexpired(stories, now).map<LocalNotification>(
+      ({ title, sourceName, headlineId, link }) => ({
+        channel: 'breaking',
+        title: t('titles.story', { city }),
+        body: `${title} · ${sourceName}`,
+        target: { screen: 'news', article: { id: headlineId, link } },
+      }),
+    ),
   ];
 }
 
