@@ -19,7 +19,6 @@ import { IconTile } from '../IconTile';
 import { PillSwitcher } from '../PillSwitcher';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
-import { areaTagIcons } from './areaTags';
 
 interface AreaConfirmationProps {
   draft: AreaDraft;
@@ -70,11 +69,7 @@ export function AreaConfirmation({
           <PillSwitcher
             wrap
             label={t('confirm.tag')}
-            options={AREA_TAGS.map((value) => ({
-              value,
-              label: t(`tags.${value}`),
-              icon: areaTagIcons[value],
-            }))}
+            options={AREA_TAGS.map((value) => ({ value, label: t(`tags.${value}`) }))}
             value={tag ?? null}
             onChange={setTag}
           />

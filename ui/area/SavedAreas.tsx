@@ -2,15 +2,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getDisplayNames, type Area } from '../../core/area';
+import { getDisplayNames, type Area, type AreaTag } from '../../core/area';
 import { useAreaActions, useAreaList } from '../../state/area';
 import { useLanguage } from '../../state/language';
 import { spacing } from '../../theme';
+import type { IconName } from '../Icon';
 import { RoundButton } from '../RoundButton';
 import { CheckRow, Row } from '../Row';
 import { RowGroup } from '../RowGroup';
 import { Sheet } from '../Sheet';
-import { areaTagIcons } from './areaTags';
+
+const areaTagIcons: Record<AreaTag, IconName> = {
+  home: 'house',
+  work: 'briefcase',
+  parents: 'usersThree',
+  other: 'mapPin',
+};
 
 interface AreaOptionsProps {
   area: Area;

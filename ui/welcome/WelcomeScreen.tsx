@@ -15,7 +15,7 @@ import { HeroStatusBar } from '../HeroStatusBar';
 import { Icon } from '../Icon';
 import { Screen } from '../Screen';
 import { SegmentedControl } from '../SegmentedControl';
-import { Text } from '../Text';
+import { Text, type TextProps } from '../Text';
 import { Touchable } from '../Touchable';
 import { GoogleButton } from './GoogleButton';
 import { WelcomeIllustration } from './WelcomeIllustration';
@@ -98,13 +98,12 @@ export function WelcomeScreen() {
         <WelcomeIllustration isCompact={isCompact} />
       </Hero>
       <View style={[styles.body, isCompact && styles.compactBody]}>
-        <Text role="heading" variant={promiseVariant}>
-          <Trans
-            t={t}
-            i18nKey="promise"
-            components={{ accent: <Text variant={promiseVariant} color="accent" /> }}
-          />
-        </Text>
+        <Trans
+          t={t}
+          i18nKey="promise"
+          parent={(props: TextProps) => <Text {...props} role="heading" variant={promiseVariant} />}
+          components={{ accent: <Text variant={promiseVariant} color="accent" /> }}
+        />
         <Text color="muted" style={!isCompact && styles.description}>
           {t('description')}
         </Text>
