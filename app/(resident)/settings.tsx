@@ -6,6 +6,7 @@ import { AboutRow, DeleteAccountRow, PrivacyRow } from '../../ui/legal/SettingsR
 import { ModerationRow } from '../../ui/moderation/ModerationRow';
 import { NewsSettingsGroup } from '../../ui/news/NewsSettingsGroup';
 import { NotificationSettings } from '../../ui/notifications/NotificationSettings';
+import { BlockedBusinessesRow } from '../../ui/posts/BlockedBusinessesRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
 import { AppearanceRow, AreaRow, LanguageRow } from '../../ui/settings/PreferenceRows';
@@ -29,6 +30,7 @@ export default function SettingsRoute() {
       <RowGroup title={t('groups.posts')}>
         <MyBusinessRow />
         {user?.role === 'moderator' && <ModerationRow />}
+        <BlockedBusinessesRow />
       </RowGroup>
       <RowGroup title={t('groups.about')}>
         <PrivacyRow />

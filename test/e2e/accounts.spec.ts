@@ -62,7 +62,9 @@ test('the language chosen in Settings reaches the server', async ({ app, page, a
   await page.getByRole('button', { name: /^Language/ }).click();
   await page.getByRole('radio', { name: 'हिंदी' }).click();
 
-  await expect(page.getByRole('button', { name: `इलाक़ा, ${areas.gomtiNagar.labelHi}` })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: `इलाक़ा, ${areas.gomtiNagar.labelHi}` }),
+  ).toBeVisible();
   await expect.poll(async () => (await account.api.call('get_me', {})).language).toBe('hi');
 });
 

@@ -57,7 +57,10 @@ test('a neighbourhood that the gazetteer lacks becomes the label', async ({ app,
   await expect(getButton(page, 'Zephyr Heights, change area')).toBeVisible();
 });
 
-test('a second area is added from Home, and the first stays one tap away', async ({ app, page }) => {
+test('a second area is added from Home, and the first stays one tap away', async ({
+  app,
+  page,
+}) => {
   await app.open('/');
   await getButton(page, 'Gomti Nagar, change area').click();
   await pickPlace({ page }, 'Kothrud Pune');

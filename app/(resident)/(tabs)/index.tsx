@@ -4,6 +4,7 @@ import { HomeOfflineBanner } from '../../../ui/home/HomeOfflineBanner';
 import { HomeTopBar } from '../../../ui/home/HomeTopBar';
 import { TopStoriesCard } from '../../../ui/news/TopStoriesCard';
 import { HomeNotices } from '../../../ui/notifications/HomeNotices';
+import { NearYouRow } from '../../../ui/posts/NearYouRow';
 import { Screen } from '../../../ui/Screen';
 import { WeatherStrip } from '../../../ui/weather/WeatherStrip';
 
@@ -20,6 +21,7 @@ export default function HomeRoute() {
       <HomeNotices />
       <WeatherStrip />
       <TopStoriesCard />
+      <NearYouRow />
     </Screen>
   );
 }

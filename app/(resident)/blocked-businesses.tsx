@@ -1,0 +1,1 @@
+export { BlockedBusinessesScreen as default } from '../../ui/posts/BlockedBusinessesScreen';
