@@ -56,7 +56,7 @@ test('on a first launch without a connection, Welcome leads to the numbers', asy
   await page.reload();
   const externalUrls = await recordExternalUrls(page);
 
-  await page.getByText('Emergency numbers').click();
+  await getButton(page, 'Emergency numbers').click();
   await getButton(page, 'Call 108, Ambulance').click();
 
   await expect.poll(() => externalUrls).toEqual(['tel:108']);
@@ -74,7 +74,7 @@ test('the directory and the contacts outlive an expired session', async ({
 
   await account.api.call('delete_session', {});
   await page.reload();
-  await page.getByText('Emergency numbers').click();
+  await getButton(page, 'Emergency numbers').click();
 
   await expect(getButton(page, 'Call Papa')).toBeVisible();
   await expect(getButton(page, `Call ${NEAREST_POLICE}`)).toBeVisible();
