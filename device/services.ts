@@ -8,9 +8,9 @@ import { DeviceStorage } from '../core/storage';
 import { phoneLanguage } from '../state/language';
 import { NativeDateTimePicker } from './DateTimePicker';
 import { deviceLocation } from './location';
+import { deviceNotifier, registerNotificationHandlers } from './notifier';
 import { devicePhotoPicker } from './photoPicker';
 import { NativePinMap } from './PinMap';
-import { deviceNotifier, registerNotificationHandlers } from './notifier';
 import { secureTokenStore } from './tokenStore';
 
 /** The phone's services. The entry point chooses the addresses and who issues ID tokens. */

@@ -1,10 +1,10 @@
 import type { Schemas } from '../api/types';
 import type { Language } from '../language';
+import { findLengthError, type FieldErrorCode, type LengthLimit } from '../validation';
 
 export type CityNotice = Schemas['Notice'];
 
-export const MIN_NOTICE_LENGTH = 10;
-export const MAX_NOTICE_LENGTH = 240;
+export const NOTICE_LENGTH: LengthLimit = { min: 10, max: 240 };
 export const NOTICE_DURATIONS_HOURS = [2, 6, 12, 24, 72] as const;
 
 export interface NoticeTexts {
@@ -12,17 +12,17 @@ export interface NoticeTexts {
   textHi: string;
 }
 
-export type NoticeTextError = 'required' | 'tooShort' | 'tooLong';
-
 /** Either text may be blank, but not both. */
-export function findNoticeTextError(
-  texts: NoticeTexts,
-  field: keyof NoticeTexts,
-): NoticeTextError | null {
-  const length = [...texts[field].trim()].length;
-  if (length === 0) return field === 'textEn' && texts.textHi.trim() === '' ? 'required' : null;
-  if (length < MIN_NOTICE_LENGTH) return 'tooShort';
-  return length > MAX_NOTICE_LENGTH ? 'tooLong' : null;
+export function validateNoticeTexts({
+  textEn,
+  textHi,
+}: NoticeTexts): Record<keyof NoticeTexts, FieldErrorCode | undefined> {
+  const hasHindi = textHi.trim() !== '';
+  const needsEnglish = !hasHindi || textEn.trim() !== '';
+  return {
+    textEn: needsEnglish ? findLengthError(textEn, NOTICE_LENGTH) : undefined,
+    textHi: hasHindi ? findLengthError(textHi, NOTICE_LENGTH) : undefined,
+  };
 }
 
 /** The text in `language`, or the only one that the moderator wrote. */

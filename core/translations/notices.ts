@@ -18,11 +18,7 @@ export const notices = defineTranslations({
     textHint: 'Write both if you can. With only one, everyone gets that one.',
     duration: 'Show for',
     hours: '{{hours}} hours',
-    errors: {
-      required: 'Write the message in at least one language.',
-      tooShort: 'Write at least {{min}} characters.',
-      tooLong: 'Keep it to {{max}} characters.',
-    },
+    textRequired: 'Write the message in at least one language.',
     offline: 'You’re offline. Connect to send or withdraw a notice.',
     send: {
       label: 'Send notice',
@@ -57,11 +53,7 @@ export const notices = defineTranslations({
     textHint: 'हो सके तो दोनों लिखें। एक ही लिखेंगे तो सबको वही मिलेगा।',
     duration: 'कितनी देर दिखाएँ',
     hours: '{{hours}} घंटे',
-    errors: {
-      required: 'कम से कम एक भाषा में संदेश लिखें।',
-      tooShort: 'कम से कम {{min}} अक्षर लिखें।',
-      tooLong: '{{max}} अक्षर से ज़्यादा न लिखें।',
-    },
+    textRequired: 'कम से कम एक भाषा में संदेश लिखें।',
     offline: 'आप ऑफ़लाइन हैं। सूचना भेजने या वापस लेने के लिए इंटरनेट चाहिए।',
     send: {
       label: 'सूचना भेजें',

@@ -20,7 +20,8 @@ export const notifications = defineTranslations({
       openSettings: 'Open settings',
       failed: 'Couldn’t reach this phone’s notification settings.',
     },
-    syncFailed: 'Saved on this phone. Alerts start once we can reach the server.',
+    syncFailed:
+      'Your choices are saved on this phone. Alerts will come once we can reach the server.',
     titles: {
       notice: 'Notice for {{city}}',
       story: 'Breaking in {{city}}',
@@ -49,7 +50,7 @@ export const notifications = defineTranslations({
       openSettings: 'सेटिंग खोलें',
       failed: 'फ़ोन की नोटिफ़िकेशन सेटिंग नहीं खुल पाई।',
     },
-    syncFailed: 'फ़ोन में सेव हो गया। सर्वर से जुड़ते ही अलर्ट आने लगेंगे।',
+    syncFailed: 'आपकी सेटिंग फ़ोन में सेव है। सर्वर से जुड़ते ही अलर्ट आने लगेंगे।',
     titles: {
       notice: '{{city}} के लिए सूचना',
       story: '{{city}} में ब्रेकिंग',

@@ -7,8 +7,8 @@ import { DeviceStorage } from '../../core/storage';
 import { devicePhotoPicker } from '../../device/photoPicker';
 import { BrowserDateTimePicker } from './DateTimePicker';
 import { browserLocation } from './location';
-import { BrowserPinMap } from './PinMap';
 import { createBrowserNotifier } from './notifier';
+import { BrowserPinMap } from './PinMap';
 import { browserTokenStore } from './tokenStore';
 
 /** Services for the browser preview, with stand-ins for the modules that only a phone has. */

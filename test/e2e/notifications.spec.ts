@@ -88,8 +88,8 @@ test('a moderator sends a notice to another city and withdraws it', async ({
   page,
   createAccount,
 }) => {
-  await app.open('/settings', { account: await createAccount({ role: 'moderator' }) });
-  await page.getByRole('button', { name: /^City notices/ }).click();
+  await app.open('/moderation', { account: await createAccount({ role: 'moderator' }) });
+  await page.getByRole('button', { name: /notices/i }).click();
   await page.getByRole('button', { name: 'New notice' }).click();
   await page.getByRole('button', { name: /^Lucknow/ }).click();
   await page.getByRole('searchbox').fill('Pune');
@@ -123,7 +123,7 @@ for (const [name, response] of [
     await app.open('/settings');
     overrides.add({ path: '/api/me/notification-preferences', response });
     await page.getByRole('switch', { name: /^Breaking/ }).click();
-    await expect(page.getByText(/^Saved on this phone/)).toBeVisible();
+    await expect(page.getByText(/saved on this phone/)).toBeVisible();
 
     overrides.clear();
     await Promise.all([waitForPoll(page), page.getByRole('button', { name: 'Try again' }).click()]);

@@ -36,10 +36,19 @@ test('Home leaves out a notice that has expired', async () => {
   expect(await screen.findAllByTestId('city-notice')).toHaveLength(1);
 });
 
-test('a resident is not offered the notices', async () => {
-  await renderApp('/settings');
+test('a resident cannot open the composer', async () => {
+  await renderApp('/moderation/new-notice');
 
-  expect(screen.queryByText('City notices')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Send notice' })).toBeNull();
+});
+
+test('leaving a started notice asks first', async () => {
+  const { pressButton } = await renderComposer();
+  fireEvent.changeText(screen.getByLabelText('Message in English'), TEXT);
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
 });
 
 test('a confirmed notice goes to the gateway for the city on screen', async () => {

@@ -1,4 +1,4 @@
-import { FormikProvider, useFormik, type FormikErrors } from 'formik';
+import { FormikProvider, useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,13 +6,13 @@ import { StyleSheet } from 'react-native';
 import { getDisplayNames, type PlaceNames } from '../../core/area';
 import { createId } from '../../core/id';
 import {
-  findNoticeTextError,
-  MAX_NOTICE_LENGTH,
-  MIN_NOTICE_LENGTH,
   NOTICE_DURATIONS_HOURS,
+  NOTICE_LENGTH,
+  validateNoticeTexts,
   type NoticeTexts,
 } from '../../core/notifications/notices';
 import { useArea } from '../../state/area';
+import { useFieldErrorMessages } from '../../state/business/errorMessages';
 import { useErrorMessage } from '../../state/errorMessage';
 import { useLanguage } from '../../state/language';
 import { useIsOffline } from '../../state/network';
@@ -22,6 +22,7 @@ import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { ConfirmDialog } from '../ConfirmDialog';
+import { DiscardGuard } from '../DiscardDialog';
 import { Field } from '../Field';
 import { Notice } from '../Notice';
 import { PillSwitcher } from '../PillSwitcher';
@@ -46,16 +47,15 @@ const DEFAULT_DURATION_HOURS = 6;
 function useNoticeForm(onSubmit: (values: NoticeValues) => void) {
   const { t } = useTranslation('notices');
   const area = useArea();
+  const { translateErrors } = useFieldErrorMessages({
+    textEn: NOTICE_LENGTH,
+    textHi: NOTICE_LENGTH,
+  });
   return useFormik<NoticeValues>({
     initialValues: { place: area, textEn: '', textHi: '', durationHours: DEFAULT_DURATION_HOURS },
     validate(values) {
-      const errors: FormikErrors<NoticeValues> = {};
-      for (const field of ['textEn', 'textHi'] as const) {
-        const error = findNoticeTextError(values, field);
-        if (error)
-          errors[field] = t(`errors.${error}`, { min: MIN_NOTICE_LENGTH, max: MAX_NOTICE_LENGTH });
-      }
-      return errors;
+      const codes = validateNoticeTexts(values);
+      return codes.textEn === 'required' ? { textEn: t('textRequired') } : translateErrors(codes);
     },
     onSubmit: async (values) => onSubmit(values),
   });
@@ -110,14 +110,14 @@ export function NoticeComposerScreen() {
             multiline
             name="textEn"
             label={t('textEn')}
-            characterLimit={MAX_NOTICE_LENGTH}
+            characterLimit={NOTICE_LENGTH.max}
           />
           <FormTextField
             multiline
             name="textHi"
             label={t('textHi')}
             hint={t('textHint')}
-            characterLimit={MAX_NOTICE_LENGTH}
+            characterLimit={NOTICE_LENGTH.max}
           />
           <Field label={t('duration')}>
             <PillSwitcher
@@ -144,6 +144,7 @@ export function NoticeComposerScreen() {
       >
         {sending.error && <Notice tone="danger" message={getErrorMessage(sending.error)} />}
       </ConfirmDialog>
+      <DiscardGuard hasChanges={form.dirty && !sending.isSuccess} />
     </FormikProvider>
   );
 }

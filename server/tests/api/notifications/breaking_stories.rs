@@ -1,9 +1,11 @@
+use aaspaas_server::news::FeedSelection;
 use aaspaas_server::notifications::queue_breaking_stories;
 use aaspaas_server::time::Clock;
 use chrono::{DateTime, TimeDelta, Utc};
 use sqlx::PgPool;
 
 use super::{poll_field, sign_in_subscriber};
+use crate::news::support::{NewsApp, build_feed};
 use crate::support::{TestApp, TestUser};
 
 fn parse_ist(time: &str) -> DateTime<Utc> {
@@ -147,4 +149,24 @@ async fn story_in_quiet_hours_waits_until_six(pool: PgPool) {
     app.clock.set(parse_ist("06:00"));
 
     assert_eq!(run_job_and_poll(&app, &resident).await, ["Story 1"]);
+}
+
+#[sqlx::test]
+async fn reports_of_two_polled_feeds_become_one_notification(pool: PgPool) {
+    let app = NewsApp::start(pool).await;
+    app.clock.set(parse_ist("12:00"));
+    let resident = sign_in_subscriber(&app, "asha", "Lucknow").await;
+    let first_title = "Fire breaks out at Hazratganj furniture godown, 3 injured";
+    let second_title = "Three injured as fire guts furniture godown in Hazratganj";
+    let serve_report =
+        |title, age_minutes| build_feed(&[app.build_item(title, TimeDelta::minutes(age_minutes))]);
+    app.set_responses(&[
+        ("/lucknow", serve_report(first_title, 40)),
+        ("/herald", serve_report(second_title, 10)),
+    ])
+    .await;
+
+    app.poll_feeds(FeedSelection::All).await;
+
+    assert_eq!(run_job_and_poll(&app, &resident).await, [second_title]);
 }
