@@ -1,5 +1,6 @@
 // Each export is one i18next namespace.
 export { area } from './area';
+export { brief } from './brief';
 export { business } from './business';
 export { common } from './common';
 export { directoryEditor } from './directoryEditor';

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
+import { BriefHeroCard } from '../../../ui/brief/BriefHeroCard';
 import { HomeOfflineBanner } from '../../../ui/home/HomeOfflineBanner';
 import { HomeTopBar } from '../../../ui/home/HomeTopBar';
 import { TopStoriesCard } from '../../../ui/news/TopStoriesCard';
@@ -19,6 +20,7 @@ export default function HomeRoute() {
     >
       <HomeOfflineBanner />
       <HomeNotices />
+      <BriefHeroCard />
       <WeatherStrip />
       <TopStoriesCard />
       <NearYouRow />

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import type { BriefState } from '../../state/brief/brief';
+import { useRegeneration } from '../../state/brief/generation';
+import { useIsOffline } from '../../state/network';
+import { Button } from '../Button';
+import { Text } from '../Text';
+
+export function RegenerateButton({ state: { inputs, day, status } }: { state: BriefState }) {
+  const { t } = useTranslation('brief');
+  const isOffline = useIsOffline();
+  const { regenerationsLeft, isRegenerating, regenerate } = useRegeneration(inputs, day);
+  return (
+    <>
+      <Button
+        variant="outlined"
+        compact
+        icon="arrowsClockwise"
+        label={t('regenerate')}
+        detail={t('regenerationsLeft', { total: regenerationsLeft })}
+        loading={isRegenerating}
+        disabled={isOffline || status !== 'ready' || regenerationsLeft === 0}
+        onPress={regenerate}
+      />
+      <Text variant="caption" align="center">
+        {t(regenerationsLeft === 0 ? 'limitReached' : 'disclaimer')}
+      </Text>
+    </>
+  );
+}
