@@ -47,7 +47,7 @@ export function Screen({
     <KeyboardAvoidingView
       testID={testID}
       behavior="padding"
-      style={[styles.screen, !fullBleed && { paddingTop: insets.top }]}
+      style={[styles.screen, !fullBleed && { paddingTop: Math.max(insets.top, spacing.sm) }]}
     >
       {header}
       {scrollable ? (

@@ -39,7 +39,7 @@ export function SegmentedControl<Value extends string>({
       style={[styles.track, onHero && styles.heroTrack, style]}
     >
       <Animated.View style={[styles.thumbFrame, { width: `${segmentPercent}%` }, thumbPosition]}>
-        <View style={styles.thumb} />
+        <View style={[styles.thumb, onHero && styles.heroThumb]} />
       </Animated.View>
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -78,6 +78,7 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.thumb,
     boxShadow: palette.shadows.floating,
   },
+  heroThumb: { backgroundColor: palette.card },
   segment: {
     flex: 1,
     flexDirection: 'row',

@@ -44,15 +44,17 @@ function extractText(node: ReactNode): string {
   return Children.toArray(node)
     .map((child) => {
       if (isValidElement<{ children?: ReactNode }>(child)) return extractText(child.props.children);
-      return typeof child === 'string' ? child : '';
+      return String(child);
     })
     .join('');
 }
 
 /** Selects the font by the script of its content, because feeds mix scripts in either language. */
 export function Text({ variant = 'body', color, weight, align, style, ...props }: TextProps) {
-  const { palette } = useAppTheme();
-  const script = detectScript(extractText(props.children));
+  const { palette, script: languageScript } = useAppTheme();
+  const text = extractText(props.children);
+  // An element such as <Trans> has no text until it renders, and then speaks the app's language.
+  const script = text === '' ? languageScript : detectScript(text);
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScales[variant]}

@@ -72,7 +72,7 @@ export const weather = defineTranslations({
       veryHigh: 'Very high',
       extreme: 'Extreme',
     },
-    unit: { title: 'Temperature unit', celsius: '°C', fahrenheit: '°F' },
+    unit: { title: 'Temperature unit', celsius: 'Celsius (°C)', fahrenheit: 'Fahrenheit (°F)' },
   },
   hi: {
     title: 'मौसम',
@@ -145,6 +145,6 @@ export const weather = defineTranslations({
       veryHigh: 'बहुत तेज़',
       extreme: 'बेहद तेज़',
     },
-    unit: { title: 'तापमान की इकाई', celsius: '°C', fahrenheit: '°F' },
+    unit: { title: 'तापमान की इकाई', celsius: 'सेल्सियस (°C)', fahrenheit: 'फ़ारेनहाइट (°F)' },
   },
 });

@@ -76,6 +76,7 @@ test('°F chosen in Settings applies to Home and Weather', async ({ app, page, o
   await app.open('/');
 
   await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /^Temperature unit/ }).click();
   await page.getByRole('radio', { name: '°F' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
 

@@ -1,7 +1,10 @@
+import { useHeadlines } from '../../state/news/headlines';
 import { useOfflineStatus } from '../../state/queries';
 import { useWeather } from '../../state/weather';
 import { OfflineBanner } from '../OfflineBanner';
 
+/** Headlines and weather have different hosts: if neither answers, the phone is offline. */
 export function HomeOfflineBanner() {
-  return <OfflineBanner {...useOfflineStatus([useWeather().forecastQuery])} />;
+  const status = useOfflineStatus([useHeadlines().query, useWeather().forecastQuery]);
+  return <OfflineBanner {...status} />;
 }

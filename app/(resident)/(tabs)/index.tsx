@@ -7,6 +7,7 @@ import { TopStoriesCard } from '../../../ui/news/TopStoriesCard';
 import { HomeNotices } from '../../../ui/notifications/HomeNotices';
 import { NearYouRow } from '../../../ui/posts/NearYouRow';
 import { Screen } from '../../../ui/Screen';
+import { WeatherCredit } from '../../../ui/weather/WeatherCredit';
 import { WeatherStrip } from '../../../ui/weather/WeatherStrip';
 
 /** Each card owns its query, so the cards load and fail independently. */
@@ -24,6 +25,7 @@ export default function HomeRoute() {
       <WeatherStrip />
       <TopStoriesCard />
       <NearYouRow />
+      <WeatherCredit />
     </Screen>
   );
 }
