@@ -3,7 +3,7 @@ import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-
 import type { Point } from './geo';
 
 /** The tiles have no streets, so a closer view would be empty. */
-export const MAP_ZOOM = 11.8;
+export const MAP_ZOOM = 11.2;
 export const MAP_FONT_STACK = 'Figtree';
 
 export interface MapUrls {
@@ -14,7 +14,7 @@ export interface MapUrls {
 
 const lightColors = {
   land: '#E9F0E1',
-  urban: '#F6F1E7',
+  urban: '#F1EBDD',
   water: '#B5DDEE',
   road: '#FFFFFF',
   roadCasing: '#DDD2BD',
@@ -29,7 +29,7 @@ type MapColors = typeof lightColors;
 const darkColors: MapColors = {
   land: '#12303F',
   urban: '#1A355C',
-  water: '#08172F',
+  water: '#0F4C75',
   road: '#3F5F8C',
   roadCasing: '#132A4C',
   railway: '#55709A',
@@ -58,7 +58,7 @@ function buildGroundLayers(colors: MapColors): LayerSpecification[] {
     buildFillLayer('urban', colors.urban),
     buildFillLayer('ocean', colors.water),
     buildFillLayer('lakes', colors.water),
-    buildLineLayer('rivers', colors.water, 9),
+    buildLineLayer('rivers', colors.water, 7),
     buildLineLayer('railways', colors.railway, 1.5),
     { ...buildLineLayer('roads', colors.roadCasing, 6), id: 'road-casings' },
     buildLineLayer('roads', colors.road, 4),
@@ -91,7 +91,10 @@ function buildLabelLayer(colors: MapColors): LayerSpecification {
       'text-font': [MAP_FONT_STACK],
       'text-size': 11.5,
       'text-max-width': 7,
-      'text-padding': 5,
+      'text-padding': 3,
+      // The label of the pin's own neighbourhood moves aside instead of disappearing.
+      'text-variable-anchor': ['center', 'top', 'bottom'],
+      'text-radial-offset': 1.7,
       'symbol-sort-key': ['get', 'rank'],
     },
     paint: { 'text-color': colors.label, 'text-halo-color': colors.urban, 'text-halo-width': 1.5 },
@@ -116,7 +119,7 @@ function buildPinLayers(colors: MapColors): LayerSpecification[] {
     id: 'pin-clearance',
     type: 'symbol',
     source: 'pin',
-    layout: { 'text-field': 'O', 'text-font': [MAP_FONT_STACK], 'text-size': 20 },
+    layout: { 'text-field': 'O', 'text-font': [MAP_FONT_STACK], 'text-size': 18 },
     paint: { 'text-opacity': 0 },
   };
   return [...circleLayers, clearanceLayer];

@@ -1,10 +1,10 @@
 import { groupBy } from './collections';
 import { createCityAssigner, type City } from './cities';
 import { getDistanceKm, type Point } from './geometry';
-import { getNameKey, removeCityPrefix } from './names';
+import { getNameKey, removeCityName } from './names';
 import type { LocatedOffice } from './offices';
 import type { Town } from './sources';
-import { createNearestFinder } from './spatial-index';
+import { createNearestFinder } from './spatialIndex';
 
 /** Neighbourhood (model-labelled), town, head or sub post office, village; most prominent first. */
 const KINDS = ['N', 'T', 'P', 'V'] as const;
@@ -30,7 +30,7 @@ export function buildOfficeLocalities(offices: LocatedOffice[], cities: City[]):
   return offices.map((office) => {
     const city = assignCity(office);
     const { pin, point, isPrecise } = office;
-    const name = removeCityPrefix(office.name, [city.name, ...city.aliases]);
+    const name = removeCityName(office.name, [city.name, ...city.aliases]);
     return { city, name, kind: office.isBranch ? 'V' : 'P', pin, point, isPrecise };
   });
 }

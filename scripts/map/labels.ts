@@ -1,5 +1,5 @@
 import { parsePoint, type Point } from '../gazetteer/geometry';
-import { createNearestFinder } from '../gazetteer/spatial-index';
+import { createNearestFinder } from '../gazetteer/spatialIndex';
 import { readRows } from '../gazetteer/tables';
 
 export interface Label {
@@ -12,8 +12,8 @@ export interface Label {
 const GAZETTEER_DIRECTORY = '../../server/data/gazetteer';
 /** The upper-case kinds of localities.tsv, which are the precisely located ones, by rank. */
 const KINDS = ['N', 'T', 'P', 'V'];
-/** Post offices are often named after a building, so a neighbourhood hides those around it. */
-const NEIGHBOURHOOD_RADIUS_KM = 2;
+/** In a city, post offices are often misplaced or named after a building. */
+const NEIGHBOURHOOD_RADIUS_KM = 3;
 
 export function readLabels(): Label[] {
   const labels = readRows(`${GAZETTEER_DIRECTORY}/localities.tsv`)

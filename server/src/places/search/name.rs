@@ -2,15 +2,20 @@
 
 use crate::text;
 
-const EXACT_SCORE: f64 = 1.0;
-/// The score of a perfect respelling or transliteration; lower similarities scale it down.
+pub(super) const EXACT_SCORE: f64 = 1.0;
+/// The score of a perfect respelling or transliteration.
 const RESPELLING_SCORE: f64 = 0.97;
-const WORD_PREFIX_SCORE: f64 = 0.9;
+const DISSIMILARITY_WEIGHT: f64 = 1.4;
+const WORD_PREFIX_SCORE: f64 = 0.92;
 const TYPO_SCORE: f64 = 0.87;
 const PREFIX_SCORE: f64 = 0.86;
 const SHARED_WORDS_SCORE: f64 = 0.76;
+/// "Sector 6" may be the start of Sector 62, but is more likely a sector of its own.
+const NUMBER_PREFIX_SCORE: f64 = 0.7;
 
 const MIN_SIMILARITY: f64 = 0.78;
+/// Replacing one consonant changes two members of the set.
+const MAX_DIFFERING_CONSONANT_COUNT: u32 = 2;
 const MIN_TYPO_LETTER_COUNT: usize = 5;
 const MIN_SHARED_LETTER_COUNT: usize = 4;
 
@@ -24,6 +29,8 @@ pub(super) struct Name {
     /// The words without spaces, so that "Gomti Nagar" equals "Gomtinagar".
     pub key: Box<str>,
     romanized: Box<str>,
+    /// One bit per consonant class, to rule out unrelated names before an edit distance.
+    consonant_set: u32,
 }
 
 impl Name {
@@ -38,10 +45,12 @@ impl Name {
     fn from_normalized(normalized: &str) -> Self {
         let words: Vec<_> = normalized.split(' ').map(get_canonical_word).collect();
         let spaced_words = words.join(" ");
+        let romanized = text::romanize(&spaced_words);
         Self {
+            consonant_set: build_consonant_set(&romanized),
             padded_words: format!(" {spaced_words} ").into(),
             key: words.concat().into(),
-            romanized: text::romanize(&spaced_words).into(),
+            romanized: romanized.into(),
         }
     }
 
@@ -49,7 +58,7 @@ impl Name {
         text::build_phonetic_key(self.padded_words.trim())
     }
 
-    /// How well this query matches `name`, from about 0.75 to 1, or `None` if it does not.
+    /// How well this query matches `name`, from about 0.7 to 1, or `None` if it does not.
     pub fn score_match(&self, name: &Name) -> Option<f64> {
         self.score_prefix(name)
             .or_else(|| self.score_respelling(name))
@@ -63,6 +72,8 @@ impl Name {
             EXACT_SCORE
         } else if name.padded_words.starts_with(&*self.padded_words) {
             WORD_PREFIX_SCORE
+        } else if self.key.ends_with(|last: char| last.is_ascii_digit()) {
+            NUMBER_PREFIX_SCORE
         } else {
             PREFIX_SCORE
         })
@@ -70,12 +81,12 @@ impl Name {
 
     /// Matches another spelling of the whole name, its transliteration or one typo.
     pub fn score_respelling(&self, name: &Name) -> Option<f64> {
-        let (length, name_length) = (self.romanized.len(), name.romanized.len());
-        if 3 * length.abs_diff(name_length) > length.max(name_length) + 3 {
+        if !self.has_similar_consonants(name) {
             return None;
         }
         let similarity = text::measure_similarity(&self.romanized, &name.romanized);
-        let score = (similarity >= MIN_SIMILARITY).then_some(similarity * RESPELLING_SCORE);
+        let score = (similarity >= MIN_SIMILARITY)
+            .then_some(RESPELLING_SCORE - DISSIMILARITY_WEIGHT * (1.0 - similarity));
         let typo_score = self.is_typo_of(name).then_some(TYPO_SCORE);
         let best_score = score.into_iter().chain(typo_score).reduce(f64::max)?;
         self.has_qualifiers_of(name).then_some(best_score)
@@ -83,12 +94,14 @@ impl Name {
 
     /// Whether one insertion, deletion, substitution or transposition turns this query into `name`.
     pub fn is_typo_of(&self, name: &Name) -> bool {
-        let (key, name_key) = (self.key.as_bytes(), name.key.as_bytes());
-        // One edit leaves at least one end intact, which rules out most names cheaply.
-        key.len().abs_diff(name_key.len()) <= char::MAX_LEN_UTF8
-            && (key.first() == name_key.first() || key.last() == name_key.last())
+        self.has_similar_consonants(name)
+            && self.key.len().abs_diff(name.key.len()) <= char::MAX_LEN_UTF8
             && self.key.chars().count() >= MIN_TYPO_LETTER_COUNT
             && strsim::osa_distance(&self.key, &name.key) <= 1
+    }
+
+    fn has_similar_consonants(&self, name: &Name) -> bool {
+        (self.consonant_set ^ name.consonant_set).count_ones() <= MAX_DIFFERING_CONSONANT_COUNT
     }
 
     /// Whether either contains all words of the other: "Saket Block J" finds Saket.
@@ -116,6 +129,13 @@ impl Name {
     fn extract_digits(&self) -> impl Iterator<Item = u8> {
         self.key.bytes().filter(u8::is_ascii_digit)
     }
+}
+
+fn build_consonant_set(romanized: &str) -> u32 {
+    text::build_consonant_skeleton(romanized)
+        .bytes()
+        .filter(u8::is_ascii_lowercase)
+        .fold(0, |set, letter| set | 1 << (letter - b'a'))
 }
 
 /// Gives translated and abbreviated address terms one spelling.
