@@ -121,13 +121,17 @@ impl Poller {
         // The host's permit comes first, so that a slow host's queue holds no shared permit.
         let _host_permit = self.host_permits[&feed.url.origin()].acquire().await?;
         let _permit = self.permits.acquire().await?;
-        let lease = schedule::acquire_lease(&self.pool, &*self.clock, feed, schedule.poll_count);
-        let Some(version) = lease.await? else {
+        let (clock, poll_count) = (&*self.clock, schedule.poll_count);
+        let Some(version) = schedule::acquire_lease(&self.pool, clock, feed, poll_count).await?
+        else {
             return Ok(PollOutcome::Skipped);
         };
 
         let started_at = Instant::now();
-        let result = self.update_feed(feed, version).await;
+        let result = tokio::select! {
+            result = self.update_feed(feed, version) => result,
+            never = schedule::renew_lease(&self.pool, clock, feed, poll_count) => match never {},
+        };
         record_poll(feed, &result, started_at);
         match result {
             Ok(headline_count) => Ok(PollOutcome::Succeeded { headline_count }),

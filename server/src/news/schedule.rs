@@ -1,6 +1,7 @@
 //! When each feed is polled, and by which replica.
 
 use std::collections::HashMap;
+use std::convert::Infallible;
 use std::time::Duration;
 
 use chrono::{DateTime, TimeDelta, Utc};
@@ -10,8 +11,9 @@ use super::catalog::Feed;
 use super::fetcher::Validators;
 use crate::time::Clock;
 
-/// Covers the requests for robots.txt and for the feed, and storing the result.
-const LEASE_DURATION: TimeDelta = TimeDelta::seconds(60);
+/// How long a feed waits after the process that was polling it has died.
+const LEASE_DURATION: TimeDelta = TimeDelta::seconds(12);
+const LEASE_RENEWAL_INTERVAL: Duration = Duration::from_secs(3);
 const LEASE_RETRY_INTERVAL: Duration = Duration::from_millis(100);
 const MAX_BACKOFF: TimeDelta = TimeDelta::hours(6);
 const MAX_RETRY_AFTER: TimeDelta = TimeDelta::hours(24);
@@ -102,6 +104,27 @@ async fn try_acquire_lease(
     })
     .fetch_optional(pool)
     .await
+}
+
+/// Extends the lease that was acquired at `poll_count` until the returned future is dropped.
+pub async fn renew_lease(
+    pool: &PgPool,
+    clock: &dyn Clock,
+    feed: &Feed,
+    poll_count: i64,
+) -> Infallible {
+    loop {
+        tokio::time::sleep(LEASE_RENEWAL_INTERVAL).await;
+        let renewal = sqlx::query!(
+            "UPDATE feeds SET leased_until = $3 WHERE id = $1 AND poll_count = $2",
+            feed.id,
+            poll_count,
+            clock.now() + LEASE_DURATION,
+        );
+        if let Err(error) = renewal.execute(pool).await {
+            tracing::warn!(feed_url = %feed.url, %error, "cannot renew the feed's lease");
+        }
+    }
 }
 
 /// Releases the lease and schedules the next poll after `poll_interval`.

@@ -13,9 +13,9 @@ use url::Url;
 
 use super::parser::FeedItem;
 
-const TRACKING_PARAMETERS: [&str; 9] = [
-    "fbclid", "gclid", "igshid", "ref", "ref_src", "from", "src", "source", "pfrom",
-];
+const CLICK_ID_PARAMETERS: [&str; 3] = ["fbclid", "gclid", "igshid"];
+/// These name the referrer, unless their value has a digit and may therefore identify the article.
+const REFERRER_PARAMETERS: [&str; 5] = ["from", "pfrom", "ref", "source", "src"];
 const AMP_PARAMETERS: [&str; 2] = ["amp", "outputType"];
 /// A shorter guid may be the item's position in the feed, which the next article takes over.
 const MIN_RELIABLE_GUID_LENGTH: usize = 4;
@@ -51,9 +51,7 @@ pub fn hash_parts<Part: AsRef<[u8]>>(parts: &[Part]) -> i64 {
 
 /// Returns `link` without its analytics parameters. The other parameters keep their encoding.
 pub fn remove_tracking_parameters(link: &Url) -> Url {
-    let query = filter_query(link, |name| {
-        !name.starts_with("utm_") && !TRACKING_PARAMETERS.contains(&name)
-    });
+    let query = filter_query(link, |name, value| !is_tracking_parameter(name, value));
     let mut link = link.clone();
     link.set_query(Some(query.as_str()).filter(|query| !query.is_empty()));
     link
@@ -73,7 +71,7 @@ pub fn build_link_key(link: &Url) -> String {
         Some(article_id) if !is_date_suffix(article_id) => format!("{host} {article_id}"),
         _ => {
             let link = remove_tracking_parameters(link);
-            let query = filter_query(&link, |name| !AMP_PARAMETERS.contains(&name));
+            let query = filter_query(&link, |name, _| !AMP_PARAMETERS.contains(&name));
             format!("{host}{path}?{query}")
         }
     }
@@ -111,12 +109,19 @@ fn get_site_host(link: &Url) -> &str {
     }
 }
 
-fn filter_query(link: &Url, is_kept: impl Fn(&str) -> bool) -> String {
-    let pairs = link.query().unwrap_or_default().split('&');
-    let kept_pairs: Vec<&str> = pairs
-        .filter(|pair| is_kept(pair.split_once('=').map_or(pair, |(name, _)| name)))
-        .collect();
-    kept_pairs.join("&")
+fn is_tracking_parameter(name: &str, value: &str) -> bool {
+    name.starts_with("utm_")
+        || CLICK_ID_PARAMETERS.contains(&name)
+        || REFERRER_PARAMETERS.contains(&name) && !value.bytes().any(|byte| byte.is_ascii_digit())
+}
+
+fn filter_query(link: &Url, is_kept: impl Fn(&str, &str) -> bool) -> String {
+    let mut pairs: Vec<&str> = link.query().unwrap_or_default().split('&').collect();
+    pairs.retain(|pair| {
+        let (name, value) = pair.split_once('=').unwrap_or((pair, ""));
+        is_kept(name, value)
+    });
+    pairs.join("&")
 }
 
 /// Reports whether `suffix` is a date such as `-20260907`, which different articles share.

@@ -46,6 +46,7 @@ fn link_key_ignores_variants_of_one_address() {
         "www.news.example/city/road-shut/",
         "m.news.example/city/road-shut#comments",
         "news.example/city/road-shut?utm_source=rss&utm_medium=feed",
+        "news.example/city/road-shut?ref=rss",
         "news.example/amp/city/road-shut",
         "news.example/city/road-shut/amp/?amp=1",
     ] {
@@ -90,10 +91,10 @@ fn link_key_separates_articles_that_end_in_the_same_date_or_timestamp() {
 
 #[test]
 fn link_key_separates_query_ids() {
-    assert_ne!(
-        build_key("news.example/?p=1"),
-        build_key("news.example/?p=2")
-    );
+    for name in ["p", "ref"] {
+        let keys = [1, 2].map(|id| build_key(&format!("news.example/?{name}={id}")));
+        assert_ne!(keys[0], keys[1]);
+    }
 }
 
 #[test]

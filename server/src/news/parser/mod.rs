@@ -1,6 +1,7 @@
 //! Parsing of RSS and Atom documents into plain-text items.
 
 mod dates;
+mod decoding;
 mod markup;
 mod repair;
 #[cfg(test)]
@@ -17,7 +18,9 @@ use url::Url;
 pub use dates::parse_timestamp;
 
 /// Items after this many are ignored.
-pub const MAX_ITEM_COUNT: usize = 1000;
+const MAX_ITEM_COUNT: usize = 1000;
+/// Bounds the memory of the parsed document. An item has about 15 elements.
+const MAX_ELEMENT_COUNT: usize = 50_000;
 const MAX_TITLE_LENGTH: usize = 300;
 const MAX_SUMMARY_LENGTH: usize = 600;
 const MAX_LINK_LENGTH: usize = 2000;
@@ -44,13 +47,17 @@ pub struct FeedItem {
 }
 
 #[derive(Debug, thiserror::Error)]
-#[error("response is not a valid RSS or Atom feed: {0}")]
-pub struct ParseError(#[from] ParseFeedError);
+pub enum ParseError {
+    #[error("response is not a valid RSS or Atom feed")]
+    Invalid(#[from] ParseFeedError),
+    #[error("feed has more than {MAX_ELEMENT_COUNT} elements")]
+    TooManyElements,
+}
 
 /// Parses `body`, resolving relative links against `feed_url`. An item that is malformed, has no
 /// title or has no HTTP(S) link is dropped, and the other items are kept.
 pub fn parse_feed(body: &[u8], feed_url: &Url) -> Result<Vec<FeedItem>, ParseError> {
-    let xml = repair::repair_xml(body.trim_ascii_start());
+    let xml = repair::repair_xml(decoding::decode_document(body).as_bytes())?;
     let entries = parse_entries(&xml).or_else(|error| recover_entries(&xml).ok_or(error))?;
     Ok(entries
         .into_iter()

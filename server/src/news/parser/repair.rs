@@ -1,10 +1,10 @@
-//! Byte-level repair of the XML mistakes that make feed-rs reject a feed or truncate a title.
-//!
-//! The repair works on bytes so that the parser still sees the declared encoding.
+//! Repair of the XML mistakes that make feed-rs reject a feed or truncate a title.
 
 use std::sync::LazyLock;
 
 use regex::bytes::Regex;
+
+use super::{MAX_ELEMENT_COUNT, ParseError};
 
 /// Elements whose content is text. Markup inside them is escaped instead of parsed.
 const TEXT_ELEMENTS: [&[u8]; 5] = [
@@ -29,18 +29,25 @@ static TOKEN: LazyLock<Regex> = LazyLock::new(|| {
 });
 
 /// Returns `xml` with bare ampersands and markup inside text elements escaped, and with
-/// references to invalid characters removed. CDATA sections and comments are copied unchanged.
-pub fn repair_xml(xml: &[u8]) -> Vec<u8> {
+/// references to invalid characters blanked. CDATA sections and comments are copied unchanged.
+pub fn repair_xml(xml: &[u8]) -> Result<Vec<u8>, ParseError> {
     let mut output = Vec::with_capacity(xml.len() + xml.len() / 16);
     let mut open_text_element = None;
     let mut copied_length = 0;
+    let mut element_count = 0;
     for token in TOKEN.find_iter(xml) {
         output.extend_from_slice(&xml[copied_length..token.start()]);
         copied_length = token.end();
+        element_count += usize::from(open_text_element.is_none() && is_start_tag(token.as_bytes()));
+        if element_count > MAX_ELEMENT_COUNT {
+            return Err(ParseError::TooManyElements);
+        }
         match token.as_bytes() {
             b"&" => output.extend_from_slice(b"&amp;"),
             b"<" if open_text_element.is_some() => output.extend_from_slice(b"&lt;"),
-            reference @ [b'&', b'#', ..] if !is_valid_character_reference(reference) => {}
+            reference @ [b'&', b'#', ..] if !is_valid_character_reference(reference) => {
+                output.push(b' ')
+            }
             tag @ [b'<', b'/' | b'A'..=b'Z' | b'a'..=b'z', ..] => {
                 open_text_element = copy_tag(tag, open_text_element, &mut output);
             }
@@ -48,7 +55,11 @@ pub fn repair_xml(xml: &[u8]) -> Vec<u8> {
         }
     }
     output.extend_from_slice(&xml[copied_length..]);
-    output
+    Ok(output)
+}
+
+fn is_start_tag(token: &[u8]) -> bool {
+    token.starts_with(b"<") && !matches!(token.get(1), Some(b'/' | b'!'))
 }
 
 /// Appends `tag` to `output` and returns the name of the text element that is open after it.

@@ -246,6 +246,45 @@ fn decodes_the_declared_encoding() {
 }
 
 #[test]
+fn decodes_utf_16() {
+    let document = build_document(&[&format!("<title>दिन & रात</title>{LINK}")]);
+    let units = std::iter::once(0xfeff).chain(document.encode_utf16());
+    assert_eq!(
+        parse_titles(&units.flat_map(u16::to_le_bytes).collect::<Vec<_>>()),
+        ["दिन & रात"]
+    );
+}
+
+#[test]
+fn keeps_an_item_whose_summary_is_cut_inside_a_character() {
+    let content = format!("<title>Road shut</title>{LINK}<description>सड़क~</description>");
+    let mut body = build_document(&[&content]).into_bytes();
+    *body.iter_mut().find(|byte| **byte == b'~').unwrap() = 0xe0;
+    assert_eq!(parse_titles(&body), ["Road shut"]);
+}
+
+#[test]
+fn ignores_a_second_xml_declaration() {
+    let content = r#"<?xml version="1.0" encoding="utf-16"?>"#;
+    assert_eq!(parse_titles_around(content), ["First", "Last"]);
+}
+
+#[test]
+fn ignores_xml_base() {
+    let link = parse_link(r#"<link xml:base="https://other.example/">/a</link>"#);
+    assert_eq!(link, "https://news.example/a");
+}
+
+#[test]
+fn rejects_a_document_with_too_many_elements() {
+    let document = build_document(&vec![""; MAX_ELEMENT_COUNT]);
+    assert!(matches!(
+        parse_bytes(document.as_bytes()),
+        Err(ParseError::TooManyElements)
+    ));
+}
+
+#[test]
 fn accepts_a_feed_without_items() {
     assert_eq!(parse_bytes(build_document(&[]).as_bytes()).unwrap(), []);
 }
