@@ -14,7 +14,7 @@ mod word_list;
 pub use initials::{parse_initials, spell_initials};
 pub use phrases::{PhraseIndex, PhraseMatch};
 pub use romanization::{build_consonant_skeleton, build_phonetic_key, romanize};
-pub use similarity::measure_similarity;
+pub use similarity::{count_required_letters, measure_distance, measure_similarity};
 pub use tokens::{LetterCase, Separator, Token, TokenizedText, is_devanagari, normalize};
 pub use word_list::{parse_word_list, split_phrases};
 

@@ -1,7 +1,10 @@
 //! Whole-word, longest-match lookup of phrases in tokenized text.
 
-use std::collections::HashMap;
+use std::collections::{HashMap, HashSet};
+use std::hash::BuildHasher;
 use std::ops::Range;
+
+use foldhash::fast::RandomState;
 
 use super::{Separator, TokenizedText};
 
@@ -11,8 +14,9 @@ const MIN_RESPACED_LENGTH: usize = 7;
 /// Maps phrases to values, ignoring case, spelling marks and (in long phrases) spacing.
 #[derive(Debug)]
 pub struct PhraseIndex<T> {
-    entries: HashMap<Box<str>, Entry<T>>,
-    max_word_count: usize,
+    entries: HashMap<Box<str>, Entry<T>, RandomState>,
+    /// The hash of every prefix of a key. It ends the search at most words after one lookup.
+    prefix_hashes: HashSet<u64, RandomState>,
 }
 
 #[derive(Debug)]
@@ -32,8 +36,8 @@ pub struct PhraseMatch<'a, T> {
 impl<T> Default for PhraseIndex<T> {
     fn default() -> Self {
         Self {
-            entries: HashMap::new(),
-            max_word_count: 0,
+            entries: HashMap::default(),
+            prefix_hashes: HashSet::default(),
         }
     }
 }
@@ -53,7 +57,11 @@ impl<T> PhraseIndex<T> {
         });
         entry.max_word_count = entry.max_word_count.max(word_count);
         entry.values.push(value);
-        self.max_word_count = self.max_word_count.max(word_count);
+        for (offset, character) in key.char_indices() {
+            let prefix = &key[..offset + character.len_utf8()];
+            self.prefix_hashes
+                .insert(self.entries.hasher().hash_one(prefix));
+        }
     }
 
     /// Returns the values of the phrase that is exactly the normalized `word`.
@@ -63,17 +71,22 @@ impl<T> PhraseIndex<T> {
 
     /// Returns the longest phrase that starts at token `start` and crosses no comma or stop.
     pub fn find_at(&self, text: &TokenizedText, start: usize) -> Option<PhraseMatch<'_, T>> {
-        let limit = text.len().min(start + self.max_word_count);
-        let clause_end = (start + 1..limit)
-            .find(|&index| text.get_separator(index) >= Separator::Comma)
-            .unwrap_or(limit);
-        (start + 1..=clause_end).rev().find_map(|end| {
-            let entry = self.entries.get(text.get_span(start..end))?;
-            (end - start <= entry.max_word_count).then_some(PhraseMatch {
-                span: start..end,
-                values: &entry.values,
+        let continues_phrase = |&end: &usize| {
+            (end == start + 1 || text.get_separator(end - 1) < Separator::Comma)
+                && self
+                    .prefix_hashes
+                    .contains(&self.entries.hasher().hash_one(text.get_span(start..end)))
+        };
+        (start + 1..=text.len())
+            .take_while(continues_phrase)
+            .filter_map(|end| {
+                let entry = self.entries.get(text.get_span(start..end))?;
+                (end - start <= entry.max_word_count).then_some(PhraseMatch {
+                    span: start..end,
+                    values: &entry.values,
+                })
             })
-        })
+            .last()
     }
 
     /// Returns the leftmost-longest, non-overlapping phrases of `text`.

@@ -13,7 +13,7 @@
 use super::is_devanagari;
 
 /// Latin letter groups and their folded spelling; the first matching prefix applies.
-const LATIN_FOLDS: [(&str, &str); 22] = [
+const LATIN_FOLDS: [(&str, &str); 23] = [
     ("tion", "san"),
     ("chh", "c"),
     ("cch", "c"),
@@ -33,10 +33,14 @@ const LATIN_FOLDS: [(&str, &str); 22] = [
     ("owa", "ova"),
     ("ow", "au"),
     ("ou", "au"),
+    ("gaon", "ganv"),
     ("wr", "r"),
     ("w", "v"),
     ("ight", "ait"),
 ];
+
+/// The first letters of [`LATIN_FOLDS`]; other letters skip the search.
+const FOLD_INITIALS: &str = "cegiopqstwxz";
 
 /// Returns the folded Latin spelling of the `normalized` words, concatenated without spaces.
 pub fn romanize(normalized: &str) -> String {
@@ -97,7 +101,7 @@ fn push_letter(spelling: &mut String, letter: char) {
 fn append_latin_word(word: &str, spelling: &mut String) {
     let mut rest = word;
     while let Some(letter) = rest.chars().next() {
-        let fold = "tcqxzpseowi"
+        let fold = FOLD_INITIALS
             .contains(letter)
             .then(|| {
                 LATIN_FOLDS

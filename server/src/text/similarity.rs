@@ -10,15 +10,19 @@ pub fn measure_similarity(left: &str, right: &str) -> f64 {
     if length == 0 {
         return 1.0;
     }
-    let distance = measure_distance(left.as_bytes(), right.as_bytes());
+    let distance = measure_distance(left, right);
     (1.0 - f64::from(distance) / (f64::from(FULL_COST) * length as f64)).max(0.0)
 }
 
-fn count_required_letters(spelling: &str) -> usize {
+/// Returns the length of a romanized `spelling` without its optional inherent vowels.
+pub fn count_required_letters(spelling: &str) -> usize {
     spelling.bytes().filter(|&letter| letter != b'A').count()
 }
 
-fn measure_distance(left: &[u8], right: &[u8]) -> u32 {
+/// Returns the edit distance of two results of [`super::romanize`]. An arbitrary edit costs 10, and
+/// a common respelling less.
+pub fn measure_distance(left: &str, right: &str) -> u32 {
+    let (left, right) = (left.as_bytes(), right.as_bytes());
     let insertion_costs: Vec<u32> = (0..right.len())
         .map(|index| get_omission_cost(right, index))
         .collect();
@@ -56,15 +60,22 @@ fn get_omission_cost(spelling: &[u8], index: usize) -> u32 {
     match spelling[index] {
         b'A' => 0,
         b'E' => 1,
+        // A doubled consonant, as where two words meet: Vigyan Nagar, Vigyanagar.
+        letter
+            if spelling[..index].iter().rfind(|&&other| other != b'A') == Some(&letter)
+                && !letter.is_ascii_digit() =>
+        {
+            1
+        }
         // Aspiration is written freely ("Bagh", "Thiru"), but कटरा is not खतरा.
-        b'h' if matches!(previous, b'k' | b'g') && is_before_vowel => 6,
+        b'h' if matches!(previous, b'b' | b'g' | b'j' | b'k') && is_before_vowel => 6,
         b'h' if !is_vowel(previous) => 3,
         b'y' if is_vowel(previous) => 2,
         b'v' if matches!(previous, b'o' | b'u' | b'N') => 3,
         b'N' => 4,
-        letter if is_vowel(letter) && is_vowel(previous) => 3,
-        // A final "i" makes another name: Kalyanpur, Kalyanpuri.
-        b'i' if index + 1 == spelling.len() => FULL_COST,
+        letter if is_vowel(letter) && is_vowel(previous) => 4,
+        // A final vowel makes another name: Sitapur, Sitapura.
+        _ if index + 1 == spelling.len() => FULL_COST,
         letter if is_vowel(letter) => 7,
         _ => FULL_COST,
     }
@@ -77,11 +88,12 @@ fn get_substitution_cost(left: u8, right: u8) -> u32 {
     // Upper-case letters sort first.
     match (left.min(right), left.max(right)) {
         (b'A', b'a' | b'E') | (b'E', b'e') | (b'D', b'd' | b'r') | (b'N', b'm' | b'n') => 0,
-        (b'i', b'y') | (b'O', b'o') => 1,
+        (b'O', b'o') => 1,
         (b'A', b'e' | b'o' | b'u') | (b'e', b'i') | (b'o', b'u') | (b'o' | b'u', b'v') => 3,
-        (b'O', b'a' | b'u') | (b'g', b'j') | (b'b', b'v') | (b'f', b'p') => 4,
-        (b'a', b'e' | b'o' | b'u') | (b'A' | b'E', b'i') | (b'd', b'r') => 6,
-        (low, high) if is_vowel(low) && is_vowel(high) => 8,
+        (b'O', b'a' | b'u') | (b'i', b'y') | (b'g', b'j') | (b'b', b'v') | (b'f', b'p') => 4,
+        (b'a', b'e' | b'o' | b'u') | (b'A' | b'E', b'i') => 6,
+        (b'd', b'r') => 8,
+
         _ => FULL_COST,
     }
 }

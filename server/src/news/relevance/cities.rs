@@ -4,9 +4,9 @@ use super::desk::find_section_city;
 use super::evidence::Evidence;
 use super::lexicon::Meaning;
 use super::localities::LocalityIndex;
-use super::mentions::{Mention, Role};
+use super::mentions::{Mention, Role, is_common_word};
 use crate::places::City;
-use crate::text::AnalyzedText;
+use crate::text::{AnalyzedText, TokenizedText};
 
 /// A story that names more cities is a round-up.
 const MAX_CITY_COUNT: usize = 3;
@@ -19,6 +19,8 @@ const DESK_SCORE: i32 = 3;
 const MIN_BUREAU_POPULATION: u32 = 2_500_000;
 /// The name of a smaller city is often also that of a locality in another state: Kolar, Sultanpur.
 const MAX_NAMESAKE_POPULATION: u32 = 150_000;
+/// The characters that make a neighbourhood's name unlikely to be anything else.
+const MIN_DISTINCTIVE_LENGTH: usize = 7;
 
 /// Where an item was published.
 #[derive(Debug, Clone, Copy, Default)]
@@ -150,7 +152,7 @@ impl Story<'_> {
             })
             .find(|cities| !cities.is_empty())
             .unwrap_or_else(|| self.list_cities(&self.title, Role::Origin));
-        cities.retain(|city| self.measure_locality(city) > 0);
+        cities.retain(|city| self.measure_locality(city) >= 0);
         cities
     }
 
@@ -182,12 +184,23 @@ impl Story<'_> {
         })
     }
 
+    /// Lists the cities that `evidence` names. A common word must also fit the states in the text.
     fn list_cities(&self, evidence: &Evidence<'_>, weakest_role: Role) -> Vec<&'static City> {
         let mentions = evidence.mentions.iter();
         mentions
             .filter(|mention| mention.role >= weakest_role)
-            .filter_map(|mention| self.resolve_name(mention))
+            .filter_map(|mention| {
+                let city = self.resolve_name(mention)?;
+                let is_doubtful = is_common_word(evidence.text, &mention.span)
+                    && (mention.role == Role::Origin || self.names_only_other_states(city));
+                (!is_doubtful).then_some(city)
+            })
             .collect()
+    }
+
+    fn names_only_other_states(&self, city: &City) -> bool {
+        let mut states = self.title.states().chain(self.summary.states()).peekable();
+        states.peek().is_some() && states.all(|state| state != city.state)
     }
 
     /// Lists the cities other than `home`, leaving out namesakes of its localities.
@@ -206,6 +219,8 @@ impl Story<'_> {
                     city.state != home.state && !self.has_meaning(Meaning::State(city.state));
                 let is_home_town = is_distant && mention.role == Role::Possessive;
                 let is_namesake = (is_distant && has_common_name(city))
+                    || (is_common_word(evidence.text, &mention.span)
+                        && !self.has_meaning(Meaning::State(city.state)))
                     || LocalityIndex::get(home).contains(evidence.text, mention.span.clone());
                 (!is_home_town && !is_namesake).then_some(city)
             })
@@ -222,20 +237,28 @@ impl Story<'_> {
                         Meaning::Landmark(city) => Some(city),
                         _ => None,
                     }));
-                landmark_owner.or_else(|| find_sole_neighbourhood_owner(mention))
+                landmark_owner.or_else(|| find_sole_neighbourhood_owner(evidence.text, mention))
             })
             .collect()
     }
 }
 
-fn find_sole_neighbourhood_owner(mention: &Mention) -> Option<&'static City> {
+/// Without a desk, a short name counts only as a venue, because many are also personal names.
+fn find_sole_neighbourhood_owner(text: &TokenizedText, mention: &Mention) -> Option<&'static City> {
     let Some(Meaning::Neighbourhood(city)) = mention.meanings().next() else {
         return None;
     };
     let is_sole_meaning = mention
         .meanings()
         .all(|meaning| meaning == Meaning::Neighbourhood(city));
-    (is_sole_meaning && mention.role > Role::Incidental).then_some(city)
+    let is_distinctive =
+        text.get_span(mention.span.clone()).chars().count() >= MIN_DISTINCTIVE_LENGTH;
+    let weakest_role = if is_distinctive {
+        Role::Origin
+    } else {
+        Role::Venue
+    };
+    (is_sole_meaning && mention.role >= weakest_role).then_some(city)
 }
 
 fn has_common_name(city: &City) -> bool {

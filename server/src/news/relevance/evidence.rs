@@ -61,7 +61,6 @@ impl<'a> Evidence<'a> {
     /// Whether the text names a well-known neighbourhood of `city`, or sets the story in any of its
     /// urban localities, and does not set it in another state or country.
     pub fn names_locality(&self, city: &'static City) -> bool {
-        let is_elsewhere = |mention| score_mention(mention, city) == OTHER_REGION_SCORE;
         let is_locality = |span: Range<usize>| {
             self.mentions
                 .iter()
@@ -69,7 +68,7 @@ impl<'a> Evidence<'a> {
                 && is_venue(self.text, &span)
                 && LocalityIndex::get(city).contains(self.text, span)
         };
-        !self.mentions.iter().any(is_elsewhere)
+        !self.is_in_other_region(city)
             && (self.has_meaning(Meaning::Neighbourhood(city))
                 || list_short_spans(self.text).any(is_locality))
     }
@@ -82,14 +81,44 @@ impl<'a> Evidence<'a> {
             local_score += score.max(0);
             wide_score += score.min(0);
         }
-        let has_state_label = self
-            .label
-            .as_ref()
-            .is_some_and(|label| !label.is_city() && score_mention(label, city) < 0);
+        let label_score = match &self.label {
+            Some(label) if label.is_city() => 0,
+            // "UP:" also heads local incidents, so the city's own state counts little.
+            Some(label)
+                if label
+                    .meanings()
+                    .any(|meaning| meaning == Meaning::State(city.state)) =>
+            {
+                -1
+            }
+            Some(label) => score_mention(label, city),
+            None => 0,
+        };
         let names_place = self.get_role(city) >= Some(Role::Possessive)
-            || self.has_meaning(Meaning::Neighbourhood(city));
-        local_score.min(MAX_LOCAL_CUE_SCORE) + wide_score - i32::from(has_state_label)
+            || (self.has_meaning(Meaning::Neighbourhood(city)) && !self.is_in_other_region(city));
+        local_score.min(MAX_LOCAL_CUE_SCORE)
+            + wide_score
+            + label_score
             + PLACE_SCORE * i32::from(names_place)
+    }
+
+    fn is_in_other_region(&self, city: &City) -> bool {
+        self.mentions
+            .iter()
+            .any(|mention| score_mention(mention, city) == OTHER_REGION_SCORE)
+    }
+
+    /// Lists the states that the text names.
+    pub fn states(&self) -> impl Iterator<Item = &'static str> {
+        let meanings = self
+            .label
+            .iter()
+            .chain(&self.mentions)
+            .flat_map(Mention::meanings);
+        meanings.filter_map(|meaning| match meaning {
+            Meaning::State(state) => Some(state),
+            _ => None,
+        })
     }
 }
 

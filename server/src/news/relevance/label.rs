@@ -2,21 +2,34 @@
 
 use std::ops::Range;
 
-use super::lexicon::Lexicon;
-use super::prepared::spell_word;
+use super::prepared::standardize_word;
 use crate::places::City;
 use crate::text::{
-    Separator, TokenizedText, build_consonant_skeleton, is_devanagari, measure_similarity,
-    normalize,
+    Separator, TokenizedText, build_consonant_skeleton, count_required_letters, is_devanagari,
+    measure_distance, normalize, romanize,
 };
 
 /// Words that are followed by a number or a letter, as in "Sector 62".
 const UNITS: [&str; 6] = ["sector", "phase", "block", "pocket", "stage", "ward"];
 
-/// The least similarity of two spellings of one name.
-const MIN_SIMILARITY: f64 = 0.9;
-/// In one script, shorter names that differ at all are different names (Vashi, Vasai).
+/// Shorter names that differ at all are mostly different words: Vashi and Vasai, बर्रा and बड़ा.
 const MIN_RESPELLED_LENGTH: usize = 7;
+/// Shorter names sound like common words in the other script: Hatia and हत्या.
+const MIN_DISTINCTIVE_LENGTH: usize = 6;
+/// Just under the cost of one arbitrary edit.
+const MAX_DISTANCE: usize = 9;
+/// Under the cost of changing a vowel: अंधेरी is not अंधेरे.
+const MAX_HINDI_DISTANCE: usize = 2;
+
+/// Words that may be a name, with what their context says.
+pub struct Candidate<'a> {
+    pub spelling: &'a str,
+    pub is_devanagari: bool,
+    /// Whether the grammar allows a place here, as in "in Aliganj" or "अलीगंज के".
+    pub has_place_role: bool,
+    /// Whether the words are a city's name, which is then no misspelling: Kanpur, not Khanpur.
+    pub is_city: bool,
+}
 
 /// One way to write a neighbourhood. A headline must contain every part.
 #[derive(Debug, Clone, Default, PartialEq)]
@@ -31,6 +44,8 @@ pub struct Name {
     spelling: String,
     pub skeleton: String,
     is_devanagari: bool,
+    /// Whether the spelling in the other script is known, and so need not be guessed.
+    has_known_transliteration: bool,
     pub direction: Option<Direction>,
 }
 
@@ -65,28 +80,55 @@ pub struct Unit {
 
 impl Name {
     fn new(text: &TokenizedText, span: Range<usize>, direction: Option<Direction>) -> Self {
-        let is_devanagari = is_devanagari(text.get_span(span.clone()));
-        let spelling: String = span.map(|index| spell_word(text.get_word(index))).collect();
+        let words: Vec<_> = span
+            .map(|index| standardize_word(text.get_word(index)))
+            .collect();
+        let spelling: String = words.iter().map(|word| romanize(word)).collect();
         Self {
             skeleton: build_consonant_skeleton(&spelling),
             spelling,
-            is_devanagari,
+            is_devanagari: words.iter().any(|word| is_devanagari(word)),
+            has_known_transliteration: false,
             direction,
         }
     }
 
-    /// Whether `spelling`, which has this name's skeleton, is the same name.
-    pub fn has_spelling(&self, spelling: &str, is_devanagari: bool) -> bool {
-        if is_devanagari == self.is_devanagari && self.spelling.len() < MIN_RESPELLED_LENGTH {
-            return spelling == self.spelling;
+    /// Whether `candidate`, which has this name's skeleton, is a spelling of it. A longer name and
+    /// a clearer context tolerate more differences.
+    pub fn has_spelling(&self, candidate: &Candidate<'_>) -> bool {
+        let length = count_required_letters(&self.spelling);
+        let is_same_script = candidate.is_devanagari == self.is_devanagari;
+        if length < MIN_RESPELLED_LENGTH && (is_same_script || self.has_known_transliteration) {
+            return is_same_script && candidate.spelling == self.spelling;
         }
-        measure_similarity(&self.spelling, spelling) > MIN_SIMILARITY
+        if length < MIN_DISTINCTIVE_LENGTH && !candidate.has_place_role {
+            return false;
+        }
+        // Devanagari writes every vowel, so a known Hindi spelling leaves little to guess.
+        let is_hindi_known = self.is_devanagari || self.has_known_transliteration;
+        let max_distance = if candidate.is_city {
+            0
+        } else if candidate.is_devanagari && is_hindi_known {
+            MAX_HINDI_DISTANCE
+        } else if candidate.has_place_role {
+            length.saturating_sub(3) * 3 / 2
+        } else {
+            length - 4
+        };
+        measure_distance(&self.spelling, candidate.spelling) as usize
+            <= max_distance.min(MAX_DISTANCE)
     }
 
     fn is_same_name(&self, other: &Self) -> bool {
+        let candidate = Candidate {
+            spelling: &self.spelling,
+            is_devanagari: self.is_devanagari,
+            has_place_role: true,
+            is_city: false,
+        };
         self.skeleton == other.skeleton
             && self.direction == other.direction
-            && self.has_spelling(&other.spelling, other.is_devanagari)
+            && other.has_spelling(&candidate)
     }
 }
 
@@ -131,13 +173,20 @@ impl Label {
         }
         let stem = span.start..span.end - 1;
         let direction = Direction::parse(
-            &spell_word(text.get_word(stem.end)),
+            &romanize(&standardize_word(text.get_word(stem.end))),
             text.get_separator(stem.end),
         );
         self.names.push(match direction {
             Some(_) if is_name(&stem) => Name::new(text, stem, direction),
             _ => Name::new(text, span, None),
         });
+    }
+
+    /// Records that the gazetteer has this label in both scripts.
+    pub fn mark_transliterated(&mut self) {
+        for name in &mut self.names {
+            name.has_known_transliteration = true;
+        }
     }
 
     /// Returns a key that is equal for all spellings of this label.
@@ -150,6 +199,17 @@ impl Label {
 
     pub fn is_empty(&self) -> bool {
         self.names.is_empty() && self.units.is_empty()
+    }
+
+    pub fn has_same_spelling(&self, other: &Self) -> bool {
+        let list_spellings = |label: &Self| {
+            label
+                .names
+                .iter()
+                .map(|name| name.spelling.clone())
+                .collect::<Vec<_>>()
+        };
+        self.units == other.units && list_spellings(self) == list_spellings(other)
     }
 
     /// Whether both labels are spellings of the same neighbourhood.
@@ -170,28 +230,15 @@ fn is_city_name(joined_words: &str, city: &City) -> bool {
         .any(|name| normalize(name).replace(' ', "") == joined_words)
 }
 
-/// Returns the word at `index`, or its English form if it is a known variant.
-fn get_english_word(text: &TokenizedText, index: usize) -> &str {
-    let word = text.get_word(index);
-    Lexicon::get()
-        .place_words
-        .get(word)
-        .first()
-        .unwrap_or(&word)
-}
-
 /// Parses "Sector 62", "Block C" or "5th Block" at `index`.
 fn parse_unit(text: &TokenizedText, index: usize) -> Option<Unit> {
-    let words = [index, index + 1].map(|index| get_english_word(text, index));
-    let is_number = |word: &str| {
-        let spelling = spell_word(word);
-        spelling.len() == 1 || spelling.starts_with(|first: char| first.is_ascii_digit())
-    };
-    match words {
-        [kind, number] | [number, kind] if UNITS.contains(&kind) && is_number(number) => {
+    let is_number =
+        |word: &str| word.len() == 1 || word.starts_with(|first: char| first.is_ascii_digit());
+    match &[index, index + 1].map(|index| standardize_word(text.get_word(index))) {
+        [kind, number] | [number, kind] if UNITS.contains(&kind.as_ref()) && is_number(number) => {
             Some(Unit {
-                kind: spell_word(kind),
-                number: spell_word(number),
+                kind: romanize(kind),
+                number: romanize(number),
             })
         }
         _ => None,

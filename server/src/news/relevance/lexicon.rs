@@ -46,9 +46,11 @@ pub enum Marker {
     OriginBefore,
     OriginAfter,
     NameAfter,
+    TitleBefore,
     Direction,
     Conjunction,
     PhraseBoundary,
+    FunctionWord,
     Desk,
 }
 
@@ -89,6 +91,8 @@ impl<T: Copy> Cased<T> {
 pub enum Ambiguity {
     /// The name is a common word or a personal name, unless the grammar makes it a place.
     CommonWord,
+    /// The same, except that its ordinary sense never starts a sentence.
+    TrailingWord,
     /// The name has another sense when one of these phrases occurs with it.
     OtherSense(PhraseIndex<()>),
 }
@@ -136,12 +140,16 @@ fn is_abbreviation(phrase: &str) -> bool {
     phrase.bytes().all(|letter| letter.is_ascii_uppercase())
 }
 
-/// Adds `phrase`, and also its Hindi spelling if it is an abbreviation.
+/// Adds `phrase` and, if it is an abbreviation, its dotted and Hindi forms: UP, U.P., यूपी.
 fn add_meaning(index: &mut PhraseIndex<Cased<Meaning>>, phrase: &str, meaning: Meaning) {
-    index.insert(phrase, Cased::new(phrase, meaning));
-    if is_abbreviation(phrase)
-        && let Some(spelling) = spell_initials(&normalize(phrase))
-    {
+    if !is_abbreviation(phrase) {
+        index.insert(phrase, Cased::new(phrase, meaning));
+        return;
+    }
+    // The dotted form has the same key as the plain one, and allows a word per letter.
+    let dotted: String = phrase.chars().flat_map(|letter| [letter, '.']).collect();
+    index.insert(&dotted, Cased::new(phrase, meaning));
+    if let Some(spelling) = spell_initials(&normalize(phrase)) {
         index.insert(&spelling, Cased::new(&spelling, meaning));
     }
 }
@@ -225,9 +233,11 @@ fn build_markers() -> PhraseIndex<Cased<Marker>> {
             "origin-before" => Marker::OriginBefore,
             "origin-after" => Marker::OriginAfter,
             "name-after" => Marker::NameAfter,
+            "title-before" => Marker::TitleBefore,
             "direction" => Marker::Direction,
             "conjunction" => Marker::Conjunction,
             "phrase-boundary" => Marker::PhraseBoundary,
+            "function-word" => Marker::FunctionWord,
             "desk" => Marker::Desk,
             _ => panic!("unknown class in grammar.txt: {key}"),
         };
@@ -241,18 +251,22 @@ fn build_markers() -> PhraseIndex<Cased<Marker>> {
 fn build_ambiguous_names() -> PhraseIndex<Ambiguity> {
     let mut index = PhraseIndex::default();
     for (key, phrases) in parse_word_list(AMBIGUOUS_NAMES) {
-        if key == "common-word" {
-            phrases
+        match key {
+            "common-word" => phrases
                 .iter()
-                .for_each(|name| index.insert(name, Ambiguity::CommonWord));
-            continue;
-        }
-        for name in split_phrases(key) {
-            let mut other_sense = PhraseIndex::default();
-            phrases
+                .for_each(|name| index.insert(name, Ambiguity::CommonWord)),
+            "trailing-word" => phrases
                 .iter()
-                .for_each(|phrase| other_sense.insert(phrase, ()));
-            index.insert(name, Ambiguity::OtherSense(other_sense));
+                .for_each(|name| index.insert(name, Ambiguity::TrailingWord)),
+            _ => {
+                for name in split_phrases(key) {
+                    let mut other_sense = PhraseIndex::default();
+                    phrases
+                        .iter()
+                        .for_each(|phrase| other_sense.insert(phrase, ()));
+                    index.insert(name, Ambiguity::OtherSense(other_sense));
+                }
+            }
         }
     }
     index

@@ -39,10 +39,13 @@ impl LocalityIndex {
             .iter()
             .filter(|locality| is_urban(locality, city))
         {
-            let labels: Vec<Label> = list_names(locality)
+            let mut labels: Vec<Label> = list_names(locality)
                 .map(|name| Label::parse(&name, city))
                 .collect();
-            for label in &labels {
+            for label in &mut labels {
+                if locality.name_hi.is_some() {
+                    label.mark_transliterated();
+                }
                 let indexes = index
                     .indexes_by_skeleton
                     .entry(label.build_skeleton())

@@ -89,7 +89,8 @@ fn find_mention_at(text: &TokenizedText, start: usize) -> Option<Mention> {
     Some(mention)
 }
 
-/// Two hyphenated cities are a route; two listed cities share a venue marker.
+/// Two hyphenated cities are a route, two listed cities share a venue marker, and in "Bhopal's
+/// Gandhinagar" the second name is a locality.
 fn join_neighbouring_cities(text: &TokenizedText, first: &mut Mention, second: &mut Mention) {
     if !first.is_city() || !second.is_city() {
         return;
@@ -98,6 +99,13 @@ fn join_neighbouring_cities(text: &TokenizedText, first: &mut Mention, second: &
     let separator = text.get_separator(first.span.end);
     let is_listed = (gap == 0 && separator == Separator::Comma)
         || (gap == 1 && Lexicon::get().has_marker(text, first.span.end, Marker::Conjunction));
+    let is_possessed = gap == 1
+        && (text.get_word(first.span.end) == "s"
+            || Lexicon::get().has_marker(text, first.span.end, Marker::PossessiveAfter));
+    if is_possessed && first.role == Role::Venue {
+        second.role = Role::Incidental;
+        return;
+    }
     let is_joined = gap == 0 && separator <= Separator::Hyphen;
     let shared_role = match (first.role, second.role) {
         (_, Role::Incidental) if is_joined => Role::Incidental,
@@ -110,9 +118,14 @@ fn join_neighbouring_cities(text: &TokenizedText, first: &mut Mention, second: &
     second.role = shared_role;
 }
 
-/// Returns the spans of the cities and well-known neighbourhoods that `text` names.
+/// Returns the spans of the states, cities and well-known neighbourhoods that `text` names.
 pub fn find_known_places(text: &TokenizedText) -> impl Iterator<Item = Range<usize>> {
-    let is_place = |meaning| matches!(meaning, Meaning::City(_) | Meaning::Neighbourhood(_));
+    let is_place = |meaning| {
+        matches!(
+            meaning,
+            Meaning::City(_) | Meaning::Neighbourhood(_) | Meaning::State(_)
+        )
+    };
     find_mentions(text)
         .into_iter()
         .filter(move |mention| mention.meanings().any(is_place))
@@ -123,6 +136,14 @@ pub fn find_known_places(text: &TokenizedText) -> impl Iterator<Item = Range<usi
 pub fn is_venue(text: &TokenizedText, span: &Range<usize>) -> bool {
     text.tokens()[span.start].case != LetterCase::Lower
         && (is_label(text, span) || matches!(find_role(text, span), Role::Venue | Role::Incidental))
+}
+
+/// Whether the grammar around `span` allows it to be a place of any kind.
+pub fn has_place_role(text: &TokenizedText, span: &Range<usize>) -> bool {
+    text.get_separator(span.end) == Separator::Hyphen
+        || Lexicon::get().has_marker(text, span.end, Marker::Direction)
+        || is_label(text, span)
+        || find_role(text, span) != Role::Plain
 }
 
 /// Returns the role of the place name at `span`.
@@ -188,18 +209,37 @@ fn find_possessive_role(text: &TokenizedText, possessed_start: usize) -> Role {
 /// Whether the name at `span` of `text` is used in another sense, judging by its grammar and by
 /// the words of `context`.
 pub fn has_other_sense(text: &TokenizedText, span: &Range<usize>, context: &AnalyzedText) -> bool {
+    if find_governing_word(text, span.start)
+        .is_some_and(|index| Lexicon::get().has_marker(text, index, Marker::TitleBefore))
+    {
+        return true;
+    }
     let ambiguities = Lexicon::get()
         .ambiguous_names
         .get(text.get_span(span.clone()));
     ambiguities.iter().any(|ambiguity| match ambiguity {
-        Ambiguity::CommonWord => {
-            let has_place_role = matches!(find_role(text, span), Role::Venue | Role::Possessive);
-            !is_label(text, span) && !(has_place_role && starts_phrase(text, span.start))
+        Ambiguity::CommonWord => !is_marked_as_place(text, span),
+        Ambiguity::TrailingWord => {
+            text.get_separator(span.start) != Separator::Stop && !is_marked_as_place(text, span)
         }
         Ambiguity::OtherSense(phrases) => [&context.title, &context.summary]
             .into_iter()
             .any(|part| phrases.find_all(part).next().is_some()),
     })
+}
+
+fn is_marked_as_place(text: &TokenizedText, span: &Range<usize>) -> bool {
+    is_label(text, span) || (starts_phrase(text, span.start) && has_place_role(text, span))
+}
+
+/// Whether the name at `span` is also a common word.
+pub fn is_common_word(text: &TokenizedText, span: &Range<usize>) -> bool {
+    let ambiguities = Lexicon::get()
+        .ambiguous_names
+        .get(text.get_span(span.clone()));
+    ambiguities
+        .iter()
+        .any(|ambiguity| matches!(ambiguity, Ambiguity::CommonWord))
 }
 
 /// Whether `span` is all of a leading label, as in "Sagar: ..." or "Sagar News: ...".

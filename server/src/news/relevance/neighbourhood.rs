@@ -2,11 +2,11 @@
 
 use std::ops::Range;
 
-use super::label::{Direction, Label, Name, Unit};
+use super::label::{Candidate, Direction, Label, Name, Unit};
 use super::localities::LocalityIndex;
 use super::prepared::{PreparedHeadline, Usage};
 use crate::places::City;
-use crate::text::{LetterCase, Separator};
+use crate::text::Separator;
 
 /// The most words that one name can be split into.
 const MAX_NAME_WORD_COUNT: usize = 6;
@@ -20,14 +20,13 @@ pub struct NeighbourhoodMatcher {
 
 impl NeighbourhoodMatcher {
     pub fn new(label: &str, city: &City) -> Self {
-        let mut labels = vec![Label::parse(label, city)];
-        for name in LocalityIndex::get(city)
-            .find_names(&labels[0])
+        let label = Label::parse(label, city);
+        let mut labels = LocalityIndex::get(city)
+            .find_names(&label)
             .unwrap_or_default()
-        {
-            if !labels.contains(name) {
-                labels.push(name.clone());
-            }
+            .to_vec();
+        if !labels.iter().any(|known| known.has_same_spelling(&label)) {
+            labels.push(label);
         }
         labels.retain(|label| !label.is_empty());
         Self { labels }
@@ -45,12 +44,26 @@ impl NeighbourhoodMatcher {
 fn contains_name(headline: &PreparedHeadline, name: &Name) -> bool {
     (0..headline.words().len()).any(|start| {
         list_skeleton_matches(headline, start, name.skeleton.as_bytes()).any(|span| {
-            let is_devanagari = headline.words()[start].case == LetterCase::Caseless;
             is_whole_name(headline, &span)
-                && name.has_spelling(headline.get_spelling(span.clone()), is_devanagari)
+                && name.has_spelling(&build_candidate(headline, &span))
                 && !has_other_direction(headline, &span, name)
         })
     })
+}
+
+fn build_candidate<'a>(headline: &'a PreparedHeadline, span: &Range<usize>) -> Candidate<'a> {
+    let (first, last) = (
+        &headline.words()[span.start],
+        &headline.words()[span.end - 1],
+    );
+    Candidate {
+        spelling: headline.get_spelling(span.clone()),
+        is_devanagari: headline.words()[span.clone()]
+            .iter()
+            .any(|word| word.is_devanagari),
+        has_place_role: first.has_place_role || last.has_place_role,
+        is_city: span.len() == 1 && first.usage == Usage::City,
+    }
 }
 
 /// Lists the spans from `start`, within one clause, whose joined skeletons equal `skeleton`.
@@ -84,15 +97,16 @@ fn is_whole_name(headline: &PreparedHeadline, span: &Range<usize>) -> bool {
     let words = headline.words();
     let first = &words[span.start];
     let is_start = match first.usage {
-        Usage::Free => true,
+        Usage::Free | Usage::City => true,
         Usage::InsideName => get_direction(headline, span.start - 1).is_some(),
         Usage::StartsOtherPhrase => span.len() > 1,
-        Usage::InsideOtherPhrase => false,
+        Usage::InsideOtherPhrase | Usage::FunctionWord => false,
     };
-    let is_end = words
-        .get(span.end)
-        .is_none_or(|next| next.usage != Usage::InsideOtherPhrase);
-    is_start && is_end && first.case != LetterCase::Lower
+    let is_end = words[span.end - 1].usage != Usage::FunctionWord
+        && words
+            .get(span.end)
+            .is_none_or(|next| next.usage != Usage::InsideOtherPhrase);
+    is_start && is_end && !first.is_lower_case
 }
 
 /// Whether `span` is "Andheri East" although `name` is "Andheri West".

@@ -1,9 +1,10 @@
 //! A compact, script-independent form of a headline, built once and matched against many labels.
 
+use std::borrow::Cow;
 use std::ops::Range;
 
-use super::lexicon::{Lexicon, Meaning};
-use super::mentions::{find_mentions, has_other_sense};
+use super::lexicon::{Lexicon, Marker, Meaning};
+use super::mentions::{find_mentions, has_other_sense, has_place_role};
 use crate::text::{
     AnalyzedText, LetterCase, Separator, TokenizedText, build_consonant_skeleton, is_devanagari,
     parse_initials, romanize,
@@ -22,14 +23,20 @@ pub(super) struct Word {
     spelling_end: u16,
     skeleton_end: u16,
     pub separator: Separator,
-    pub case: LetterCase,
+    pub is_lower_case: bool,
+    pub is_devanagari: bool,
     pub usage: Usage,
+    pub has_place_role: bool,
 }
 
 /// What the lexicon knows about a word in its context.
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub(super) enum Usage {
     Free,
+    /// A postposition or particle, as in "साल *की*".
+    FunctionWord,
+    /// The one-word name of a city.
+    City,
     /// After the first word of a place name, as in "Chandni *Chowk*".
     InsideName,
     /// The first word of a phrase that is not a place, as in "*Vasundhara* Raje".
@@ -52,8 +59,9 @@ impl PreparedHeadline {
 
     /// Appends the words of `text` until the 16-bit offsets are exhausted.
     fn append(&mut self, text: &TokenizedText, usages: &[Usage]) {
-        for ((word, token), &usage) in text.words().zip(text.tokens()).zip(usages) {
-            let spelling = spell_word(word);
+        for (index, (token, &usage)) in text.tokens().iter().zip(usages).enumerate() {
+            let word = standardize_word(text.get_word(index));
+            let spelling = romanize(&word);
             self.skeletons
                 .push_str(&build_consonant_skeleton(&spelling));
             self.spellings.push_str(&spelling);
@@ -68,8 +76,10 @@ impl PreparedHeadline {
                 spelling_end,
                 skeleton_end,
                 separator: token.separator,
-                case: token.case,
+                is_lower_case: token.case == LetterCase::Lower,
+                is_devanagari: is_devanagari(&word),
                 usage,
+                has_place_role: has_place_role(text, &(index..index + 1)),
             });
         }
     }
@@ -95,38 +105,35 @@ impl PreparedHeadline {
     }
 }
 
-/// Returns the romanized spelling of the normalized `word`, after replacing a known variant
-/// ("Rd", रोड) or Hindi initials (एमजी) with the English form.
-pub(super) fn spell_word(word: &str) -> String {
-    if let Some(spelling) = Lexicon::get().place_words.get(word).first() {
-        return romanize(spelling);
+/// Returns the English form of the normalized `word` if it is a known variant ("Rd", रोड) or Hindi
+/// initials (एमजी), and otherwise the word itself.
+pub(super) fn standardize_word(word: &str) -> Cow<'_, str> {
+    if let Some(&english) = Lexicon::get().place_words.get(word).first() {
+        return english.into();
     }
-    let initials = is_devanagari(word).then(|| parse_initials(word)).flatten();
-    romanize(initials.as_deref().unwrap_or(word))
+    parse_initials(word).map_or(word.into(), Cow::Owned)
 }
 
 fn find_usages(text: &TokenizedText, context: &AnalyzedText) -> Vec<Usage> {
-    let mut usages: Vec<Usage> = (0..text.len())
-        .map(
-            |index| match has_other_sense(text, &(index..index + 1), context) {
-                true => Usage::StartsOtherPhrase,
-                false => Usage::Free,
-            },
-        )
-        .collect();
+    let mut usages = vec![Usage::Free; text.len()];
     for mention in find_mentions(text) {
-        let (first, rest) = (mention.span.start, mention.span.start + 1..mention.span.end);
-        if rest.is_empty() {
+        let is_place = |meaning| !matches!(meaning, Meaning::Cue(_) | Meaning::Foreign);
+        let (first, rest) = match (mention.span.len(), mention.meanings().any(is_place)) {
+            (1, _) if mention.is_city() => (Usage::City, Usage::Free),
+            (1, _) | (_, true) => (Usage::Free, Usage::InsideName),
+            (_, false) => (Usage::StartsOtherPhrase, Usage::InsideOtherPhrase),
+        };
+        usages[mention.span.clone()].fill(rest);
+        usages[mention.span.start] = first;
+    }
+    for (index, usage) in usages.iter_mut().enumerate() {
+        if !matches!(usage, Usage::Free | Usage::City) {
             continue;
         }
-        if mention
-            .meanings()
-            .all(|meaning| matches!(meaning, Meaning::Cue(_) | Meaning::Foreign))
-        {
-            usages[first] = Usage::StartsOtherPhrase;
-            usages[rest].fill(Usage::InsideOtherPhrase);
-        } else {
-            usages[rest].fill(Usage::InsideName);
+        if Lexicon::get().has_marker(text, index, Marker::FunctionWord) {
+            *usage = Usage::FunctionWord;
+        } else if has_other_sense(text, &(index..index + 1), context) {
+            *usage = Usage::StartsOtherPhrase;
         }
     }
     usages

@@ -9,12 +9,14 @@ use crate::text::AnalyzedText;
 
 /// The least share of their titles' weight that two reports of one event have in common.
 const MIN_OVERLAP: f32 = 0.55;
-/// The same, when both name the same location.
+/// The same, when both name one location and one kind of event.
 const MIN_OVERLAP_AT_ONE_LOCATION: f32 = 0.42;
 /// Without a shared location, this many shared details (rare words and numbers) are required.
 const MIN_DETAIL_COUNT: usize = 2;
 /// A publisher rarely reports one event twice, but often runs similar titles on different events.
 const MIN_SAME_PUBLISHER_OVERLAP: f32 = 0.9;
+/// A summary has many words, so sharing one of them means less.
+const SUMMARY_WEIGHT: f32 = 0.5;
 
 /// One publisher's report, reduced to what identifies its event.
 #[derive(Debug)]
@@ -64,19 +66,27 @@ impl Report {
     }
 
     fn has_same_details(&self, other: &Self, overlap: f32) -> bool {
-        if self.has_location_of(other) || other.has_location_of(self) {
-            // Counts at one location may differ, because a toll rises between reports.
-            return !self.has_conflict(other, TermKind::Actor);
+        if self.has_conflict(other, TermKind::Actor) {
+            return false;
         }
-        let details = self
-            .title
-            .iter()
-            .filter(|term| matches!(term.kind, TermKind::Rare | TermKind::Number));
+        if self.has_location_of(other) || other.has_location_of(self) {
+            // Numbers may differ here, because a toll rises between reports.
+            return overlap >= MIN_OVERLAP || self.count_shared(other, &[TermKind::Event]) > 0;
+        }
+        let has_two_locations =
+            self.locations().next().is_some() && other.locations().next().is_some();
         overlap >= MIN_OVERLAP
-            && (self.locations().next().is_none() || other.locations().next().is_none())
-            && details.filter(|term| other.contains(term.id)).count() >= MIN_DETAIL_COUNT
-            && !self.has_conflict(other, TermKind::Actor)
+            && !has_two_locations
             && !self.has_conflict(other, TermKind::Number)
+            && self.count_shared(other, &[TermKind::Rare, TermKind::Number]) >= MIN_DETAIL_COUNT
+    }
+
+    /// Counts the terms of `kinds` that both titles have.
+    fn count_shared(&self, other: &Self, kinds: &[TermKind]) -> usize {
+        let terms = self.title.iter().filter(|term| kinds.contains(&term.kind));
+        terms
+            .filter(|term| contains_term(&other.title, term.id))
+            .count()
     }
 
     /// The locations in the title or, if it has none, in the summary.
@@ -96,16 +106,22 @@ impl Report {
     }
 
     fn contains(&self, id: TermId) -> bool {
-        self.title
-            .iter()
-            .chain(&self.summary)
-            .any(|term| term.id == id)
+        contains_term(&self.title, id) || contains_term(&self.summary, id)
     }
 
     /// Returns the share of this title's weight that `other` contains.
     fn measure_coverage(&self, other: &Self) -> f32 {
-        let shared = self.title.iter().filter(|term| other.contains(term.id));
-        shared.map(get_weight).sum::<f32>() / self.title.iter().map(get_weight).sum::<f32>()
+        let get_shared_weight = |term: &Term| {
+            if contains_term(&other.title, term.id) {
+                get_weight(term)
+            } else if contains_term(&other.summary, term.id) {
+                get_weight(term) * SUMMARY_WEIGHT
+            } else {
+                0.0
+            }
+        };
+        self.title.iter().map(get_shared_weight).sum::<f32>()
+            / self.title.iter().map(get_weight).sum::<f32>()
     }
 
     /// Whether each title has a term of `kind` that the other report lacks.
@@ -118,6 +134,10 @@ impl Report {
         };
         has_own_term(self, other) && has_own_term(other, self)
     }
+}
+
+fn contains_term(terms: &[Term], id: TermId) -> bool {
+    terms.iter().any(|term| term.id == id)
 }
 
 fn get_weight(term: &Term) -> f32 {

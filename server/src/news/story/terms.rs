@@ -80,7 +80,7 @@ impl Term {
     }
 }
 
-/// Returns the distinct terms of `text`, without the name of `city`, which all its reports share.
+/// Returns the distinct terms of `text`, without `city` and its state, which all reports share.
 pub fn extract_terms(text: &TokenizedText, city: &City) -> Vec<Term> {
     let mut places = find_known_places(text).peekable();
     let mut terms: Vec<Term> = Vec::new();
@@ -103,8 +103,12 @@ pub fn extract_terms(text: &TokenizedText, city: &City) -> Vec<Term> {
 }
 
 fn build_place_term(name: &str, city: &City) -> Option<Term> {
-    let is_own_city = Gazetteer::get().resolve_city(name, Some(city.state)) == Some(city);
-    (!is_own_city).then(|| Term::new(strip_suffix(name), TermKind::Location))
+    let gazetteer = Gazetteer::get();
+    let is_shared = gazetteer.resolve_city(name, Some(city.state)) == Some(city)
+        || gazetteer
+            .resolve_state(name)
+            .is_some_and(|state| state.name == city.state);
+    (!is_shared).then(|| Term::new(strip_suffix(name), TermKind::Location))
 }
 
 fn build_word_term(text: &TokenizedText, index: usize) -> Term {

@@ -32,8 +32,10 @@ const PRECEDENCE: [Topic; 5] = [
     Topic::Weather,
     Topic::Traffic,
 ];
-/// The topics that are announced in advance, often under a title that does not say what for.
+/// The topics whose subject can be cut, closed or disrupted.
 const SERVICES: [Topic; 3] = [Topic::Water, Topic::Power, Topic::Traffic];
+/// A notice of these often has a title that does not name the service, so the summary counts too.
+const UTILITIES: [Topic; 2] = [Topic::Water, Topic::Power];
 
 #[derive(Debug, Clone, Copy, PartialEq)]
 enum Cue {
@@ -67,7 +69,7 @@ pub fn classify_topic(text: &AnalyzedText) -> Option<Topic> {
         .find(|&topic| reports_topic(&title, topic))
         .or_else(|| {
             let summary = find_cues(&text.summary);
-            let topic = SERVICES
+            let topic = UTILITIES
                 .into_iter()
                 .find(|&topic| reports_topic(&summary, topic));
             topic.filter(|_| !contains_cue(&summary, Cue::Resolved))
