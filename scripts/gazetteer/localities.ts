@@ -23,7 +23,8 @@ export interface Locality {
 const MAX_TOWN_TO_OFFICE_KM = 20;
 /** Namesakes in one city that lie further apart than this are different places. */
 const DUPLICATE_RADIUS_KM = 15;
-const TOWN_NAME = /^[A-Za-z0-9][A-Za-z0-9 .'-]+$/;
+/** Plain ASCII, and not the remains of a numbered sector. */
+const TOWN_NAME = /^(?!Sector$)[A-Za-z0-9][A-Za-z0-9 .'-]+$/;
 
 export function buildOfficeLocalities(offices: LocatedOffice[], cities: City[]): Locality[] {
   const assignCity = createCityAssigner(cities);

@@ -37,3 +37,39 @@ pub(super) fn find_candidates(rounded_point: Point) -> Vec<Place> {
         .map(|(_, place)| place)
         .collect()
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+
+    #[test]
+    fn prefers_neighbourhoods_to_the_post_offices_among_them() {
+        let candidates = find_candidates(Point {
+            lat: 26.85,
+            lon: 80.95,
+        });
+
+        assert_eq!(candidates[0].locality.name, "Hazratganj");
+        assert!(
+            candidates
+                .iter()
+                .all(|place| place.locality.kind == LocalityKind::Neighbourhood)
+        );
+    }
+
+    proptest! {
+        #![proptest_config(crate::text::build_seeded_config())]
+
+        #[test]
+        fn includes_the_village_nearest_to_the_unrounded_point(lat in 25.7..26.2_f64, lon in 81.0..82.5_f64) {
+            let round = |degrees: f64| (degrees * 100.0).round() / 100.0;
+            let nearest = Gazetteer::get().find_nearest_place(Point { lat, lon }).unwrap();
+
+            let candidates = find_candidates(Point { lat: round(lat), lon: round(lon) });
+
+            prop_assert!(candidates.iter().any(|place| place.locality.point == nearest.locality.point));
+        }
+    }
+}

@@ -31,8 +31,8 @@ const MIN_RECOGNIZED_CITY_SCORE: f64 = 0.865;
 /// Many neighbourhoods start like a city, so a city in front must be spelled in full.
 const MIN_LEADING_CITY_SCORE: f64 = 0.95;
 /// People name the metro for a place in its satellite towns: "Vashi Mumbai".
-const ADJACENT_CITY_RADIUS_KM: f64 = 40.0;
-const ADJACENT_CITY_FACTOR: f64 = 0.9;
+const SATELLITE_RADIUS_KM: f64 = 40.0;
+const SATELLITE_FACTOR: f64 = 0.9;
 
 /// A locality, or a whole city when `locality` is `None`.
 #[derive(Clone, Copy, Debug)]
@@ -225,7 +225,7 @@ fn select_cities(words: &[String], min_score: f64) -> Vec<(f64, &'static City)> 
 }
 
 /// Matches `name` in `city`. A recognized city adds itself, for a name that the gazetteer lacks,
-/// and the matches in the cities adjacent to it.
+/// and the matches in its satellite towns.
 fn match_in_city(name: &Name, city: &'static City, city_score: f64) -> Vec<Match> {
     let match_entries = |city, least_kind: LocalityKind, factor: f64| {
         let entries = SearchIndex::get().get_city_entries(city).iter();
@@ -239,19 +239,20 @@ fn match_in_city(name: &Name, city: &'static City, city_score: f64) -> Vec<Match
     let mut matches: Vec<_> = match_entries(city, LocalityKind::Village, 1.0).collect();
     if city_score >= MIN_RECOGNIZED_CITY_SCORE {
         matches.push((FALLBACK_CITY_SCORE * city_score, city.into()));
-        for adjacent_city in find_adjacent_cities(city) {
+        for satellite in find_satellites(city) {
             matches.extend(match_entries(
-                adjacent_city,
+                satellite,
                 LocalityKind::PostOffice,
-                ADJACENT_CITY_FACTOR,
+                SATELLITE_FACTOR,
             ));
         }
     }
     matches
 }
 
-fn find_adjacent_cities(city: &City) -> impl Iterator<Item = &'static City> {
+fn find_satellites(city: &City) -> impl Iterator<Item = &'static City> {
     Gazetteer::get().cities().iter().filter(move |other| {
-        *other != city && other.point.distance_km(city.point) <= ADJACENT_CITY_RADIUS_KM
+        other.population < city.population
+            && other.point.distance_km(city.point) <= SATELLITE_RADIUS_KM
     })
 }
