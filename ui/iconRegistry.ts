@@ -5,6 +5,7 @@ export { ArrowSquareOutIcon as arrowSquareOut } from 'phosphor-react-native/src/
 export { ArrowsClockwiseIcon as arrowsClockwise } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 export { BabyIcon as baby } from 'phosphor-react-native/src/icons/Baby';
 export { BarbellIcon as barbell } from 'phosphor-react-native/src/icons/Barbell';
+export { BasketIcon as basket } from 'phosphor-react-native/src/icons/Basket';
 export { BellIcon as bell } from 'phosphor-react-native/src/icons/Bell';
 export { BowlSteamIcon as bowlSteam } from 'phosphor-react-native/src/icons/BowlSteam';
 export { BriefcaseIcon as briefcase } from 'phosphor-react-native/src/icons/Briefcase';
@@ -58,7 +59,6 @@ export { ProhibitIcon as prohibit } from 'phosphor-react-native/src/icons/Prohib
 export { ScissorsIcon as scissors } from 'phosphor-react-native/src/icons/Scissors';
 export { ShareNetworkIcon as shareNetwork } from 'phosphor-react-native/src/icons/ShareNetwork';
 export { ShieldCheckIcon as shieldCheck } from 'phosphor-react-native/src/icons/ShieldCheck';
-export { ShoppingBagIcon as shoppingBag } from 'phosphor-react-native/src/icons/ShoppingBag';
 export { SignOutIcon as signOut } from 'phosphor-react-native/src/icons/SignOut';
 export { SirenIcon as siren } from 'phosphor-react-native/src/icons/Siren';
 export { SlidersHorizontalIcon as slidersHorizontal } from 'phosphor-react-native/src/icons/SlidersHorizontal';

@@ -1,10 +1,15 @@
-import * as Linking from 'expo-linking';
+import { openURL } from 'expo-linking';
 import { screen, waitFor, within } from 'expo-router/testing-library';
 import { Share } from 'react-native';
 
 import { respondWithProblem } from '../support/fakeHttp';
 import { buildPost, buildPostSummary, getPointNorthOfArea } from '../support/nearbyPosts';
 import { renderApp } from '../support/renderApp';
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openURL: jest.fn(async () => true),
+}));
 
 const getButton = (name) => screen.getByRole('button', { name });
 const buildPage = (posts, nextCursor = null) => ({ posts, nextCursor });
@@ -95,21 +100,19 @@ describe('the detail', () => {
   });
 
   test('Call opens the dialler with the business’s number', async () => {
-    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     const { user } = await renderPost();
 
     await user.press(getButton('Call Kulhad Adda'));
 
-    expect(openUrl).toHaveBeenLastCalledWith('tel:05220000000');
+    expect(openURL).toHaveBeenLastCalledWith('tel:05220000000');
   });
 
   test('Directions opens the maps app at the business', async () => {
-    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     const { user } = await renderPost({ lat: 26.86, lon: 81.01 });
 
     await user.press(getButton('Directions'));
 
-    expect(openUrl).toHaveBeenLastCalledWith(expect.stringMatching(/^(geo|maps):.*26\.86,81\.01/));
+    expect(openURL).toHaveBeenLastCalledWith(expect.stringMatching(/^(geo|maps):.*26\.86,81\.01/));
   });
 
   test('Share passes the title and address as typed', async () => {

@@ -81,7 +81,7 @@ export function PostCard({ post, layout }: PostCardProps) {
       )}
       {isPromoted && !isRow && <CoverPromotedChip />}
       <View style={isRow ? styles.rowText : styles.coverText}>
-        <Text variant="headline" weight={layout === 'lead' ? 'bold' : undefined} numberOfLines={2}>
+        <Text variant={layout === 'lead' ? 'statistic' : 'headline'} numberOfLines={2}>
           {post.title}
         </Text>
         <BusinessLabel name={post.businessName} distance={distance} />

@@ -8,7 +8,7 @@ import { formatDateRange } from '../../core/time';
 import { useArea } from '../../state/area';
 import { useLanguage } from '../../state/language';
 import { useServices } from '../../state/services';
-import { spacing } from '../../theme';
+import { radius, spacing } from '../../theme';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { SectionHeader } from '../SectionHeader';
@@ -57,11 +57,9 @@ function LocationCard({ post }: { post: Post }) {
   const { t } = useTranslation('posts');
   const { PinMap } = useServices();
   return (
-    <Card padded={false}>
-      <View style={styles.section}>
-        <SectionHeader icon="mapPin" title={t('detail.where')} />
-        <Text selectable>{post.address}</Text>
-      </View>
+    <Card style={styles.section}>
+      <SectionHeader icon="mapPin" title={t('detail.where')} />
+      <Text selectable>{post.address}</Text>
       <View style={styles.map}>
         <PinMap point={post} accessibilityLabel={t('detail.map', { address: post.address })} />
       </View>
@@ -88,5 +86,5 @@ export function PostDetails({ post }: { post: Post }) {
 const styles = StyleSheet.create({
   section: { gap: 6, padding: spacing.lg },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
-  map: { height: MAP_HEIGHT },
+  map: { height: MAP_HEIGHT, marginTop: 6, borderRadius: radius.image, overflow: 'hidden' },
 });

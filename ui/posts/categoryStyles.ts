@@ -4,7 +4,7 @@ import type { IconName } from '../Icon';
 
 export const categoryStyles: Record<Category, { icon: IconName; tone: Tone }> = {
   food: { icon: 'bowlSteam', tone: 'notice' },
-  grocery: { icon: 'shoppingBag', tone: 'success' },
+  grocery: { icon: 'basket', tone: 'success' },
   shopping: { icon: 'tShirt', tone: 'violet' },
   health: { icon: 'firstAidKit', tone: 'danger' },
   beauty: { icon: 'scissors', tone: 'violet' },
