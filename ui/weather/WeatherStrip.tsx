@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatTimestamp } from '../../core/time';
+import { formatClockTime, formatDate, isSameIstDay } from '../../core/time';
 import { US_AQI_SCALE } from '../../core/weather/bands';
 import { isSnapshotCurrent, type WeatherSnapshot } from '../../core/weather/snapshot';
 import { MISSING_READING } from '../../core/weather/temperature';
@@ -36,9 +36,10 @@ function SnapshotStrip({ snapshot, isAirQualityLoading, hasRefreshFailed }: Snap
   const temperature = formatTemperature(snapshot.tempC);
   const feelsLike = t('feelsLikeShort', { temperature: formatTemperature(snapshot.feelsC) });
   const range = { high: formatTemperature(snapshot.highC), low: formatTemperature(snapshot.lowC) };
+  const formatSavedTime = isSameIstDay(snapshot.fetchedAt, now) ? formatClockTime : formatDate;
   const caption =
     hasRefreshFailed || !isSnapshotCurrent(snapshot, now)
-      ? t('savedAt', { time: formatTimestamp(snapshot.fetchedAt, now, language) })
+      ? t('savedAt', { time: formatSavedTime(snapshot.fetchedAt, language) })
       : t('range', range);
   const aqi = t('aqi', { value: snapshot.aqi ?? MISSING_READING });
 
