@@ -1,6 +1,7 @@
 import type { Schemas } from '../api/types';
 import type { Point } from '../geo';
 import { formatPhone, normalizePhone } from '../phone';
+import { findLengthError } from '../validation';
 import type { PersonalContact } from './contacts';
 import { getEntryPoint, type CityName, type DirectoryEntry, type ServiceType } from './directory';
 
@@ -10,7 +11,7 @@ export const MAX_ADDRESS_LENGTH = 200;
 
 /** Keys of `emergency:errors`. */
 export type FieldError =
-  'nameRequired' | 'tooLong' | 'invalidPhone' | 'phoneOrPointRequired' | 'invalidPoint';
+  'required' | 'too_long' | 'invalid_phone' | 'phone_or_point_required' | 'invalid_point';
 export type FieldErrors<Values> = Partial<Record<keyof Values, FieldError>>;
 
 export type ContactValues = Omit<PersonalContact, 'id'>;
@@ -29,16 +30,13 @@ function cleanText(text: string): string {
   return text.replace(/[^\x21-\x7e\xa0-\uffff]+/g, ' ').trim();
 }
 
-function findLengthError(text: string, maxLength: number): FieldError | undefined {
-  return [...cleanText(text)].length > maxLength ? 'tooLong' : undefined;
-}
-
-function findNameError(name: string, maxLength: number): FieldError | undefined {
-  return cleanText(name) === '' ? 'nameRequired' : findLengthError(name, maxLength);
+function findTextError(text: string, min: 0 | 1, max: number): FieldError | undefined {
+  const code = findLengthError(cleanText(text), { min, max });
+  return code && (code === 'too_long' ? code : 'required');
 }
 
 function findPhoneError(phone: string): FieldError | undefined {
-  return normalizePhone(phone) === null ? 'invalidPhone' : undefined;
+  return normalizePhone(phone) === null ? 'invalid_phone' : undefined;
 }
 
 /** Parses "26.8571, 81.0012", as a maps app copies it. */
@@ -48,18 +46,18 @@ export function parsePoint(text: string): Point | null {
 }
 
 export function validateContact({ name, phone }: ContactValues): FieldErrors<ContactValues> {
-  return { name: findNameError(name, MAX_CONTACT_NAME_LENGTH), phone: findPhoneError(phone) };
+  return { name: findTextError(name, 1, MAX_CONTACT_NAME_LENGTH), phone: findPhoneError(phone) };
 }
 
 export function validateEntry(values: EntryValues): FieldErrors<EntryValues> {
   const hasPoint = values.point.trim() !== '';
-  const missingPhoneError = hasPoint ? undefined : 'phoneOrPointRequired';
+  const missingPhoneError = hasPoint ? undefined : 'phone_or_point_required';
   return {
-    name: findNameError(values.name, MAX_ENTRY_NAME_LENGTH),
-    nameHi: findLengthError(values.nameHi, MAX_ENTRY_NAME_LENGTH),
+    name: findTextError(values.name, 1, MAX_ENTRY_NAME_LENGTH),
+    nameHi: findTextError(values.nameHi, 0, MAX_ENTRY_NAME_LENGTH),
     phone: values.phone.trim() === '' ? missingPhoneError : findPhoneError(values.phone),
-    address: findLengthError(values.address, MAX_ADDRESS_LENGTH),
-    point: hasPoint && parsePoint(values.point) === null ? 'invalidPoint' : undefined,
+    address: findTextError(values.address, 0, MAX_ADDRESS_LENGTH),
+    point: hasPoint && parsePoint(values.point) === null ? 'invalid_point' : undefined,
   };
 }
 

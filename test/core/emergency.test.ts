@@ -58,7 +58,7 @@ describe('directory', () => {
 describe('forms', () => {
   test('a name is measured in code points', () => {
     expect(validateContact({ ...papa, name: '😀'.repeat(60) }).name).toBeUndefined();
-    expect(validateContact({ ...papa, name: '😀'.repeat(61) }).name).toBe('tooLong');
+    expect(validateContact({ ...papa, name: '😀'.repeat(61) }).name).toBe('too_long');
   });
 
   test('a saved contact has no control characters and a normalized number', () => {
@@ -74,7 +74,7 @@ describe('forms', () => {
   test('an entry needs a number or a location', () => {
     const values = { ...buildEntryValues(undefined, 'fire'), name: 'Depot' };
 
-    expect(validateEntry(values).phone).toBe('phoneOrPointRequired');
+    expect(validateEntry(values).phone).toBe('phone_or_point_required');
     expect(validateEntry({ ...values, point: '26.85, 81' }).phone).toBeUndefined();
   });
 

@@ -5,7 +5,7 @@ use std::collections::{HashMap, HashSet};
 use uuid::Uuid;
 
 use super::listing::Listing;
-use super::rows::{ImportFile, ImportRow, RowIssue};
+use super::rows::{ImportFile, ImportRow, MAX_NAMESAKE_COUNT, RowIssue};
 use crate::directory::entry::{EntrySource, ServiceType};
 use crate::text;
 
@@ -69,23 +69,26 @@ pub fn plan_import(file: ImportFile, stored_entries: &[StoredEntry]) -> ImportPl
     ImportPlan { source, rows }
 }
 
-/// Skips each row that repeats an earlier one and adds no phone number. Rows with a phone number
-/// count as earlier.
+/// Skips each row that repeats an earlier one and adds no phone number, or has too many namesakes.
+/// Rows with a phone number count as earlier.
 fn skip_duplicates(rows: &mut [ImportRow]) {
     let mut accepted_positions = ListingIndex::default();
-    let mut duplicates = Vec::new();
+    let mut issues = Vec::new();
     let mut usable_rows: Vec<_> = iterate_usable_rows(rows).collect();
     usable_rows.sort_by_key(|(_, _, listing)| listing.phone.is_none());
     for (index, row, listing) in usable_rows {
         let covers_phone =
             |other: &Listing, _: &String| listing.phone.is_none() || listing.phone == other.phone;
-        match accepted_positions.find_best_match(listing, covers_phone) {
-            Some(position) => duplicates.push((index, String::clone(position))),
-            None => accepted_positions.insert(listing, &row.position),
+        if let Some(position) = accepted_positions.find_best_match(listing, covers_phone) {
+            issues.push((index, RowIssue::Duplicate(position.clone())));
+        } else if accepted_positions.get_namesakes(listing).len() < MAX_NAMESAKE_COUNT {
+            accepted_positions.insert(listing, &row.position);
+        } else {
+            issues.push((index, RowIssue::TooManyNamesakes));
         }
     }
-    for (index, position) in duplicates {
-        rows[index].listing = Err(RowIssue::Duplicate(position));
+    for (index, issue) in issues {
+        rows[index].listing = Err(issue);
     }
 }
 
@@ -144,10 +147,10 @@ fn merge_listing(mut listing: Listing, source: EntrySource, entry: &StoredEntry)
 }
 
 /// The type, state, city and normalized name.
-type ListingKey<'a> = (ServiceType, &'a str, &'a str, String);
+type ListingKey = (ServiceType, String, String, String);
 
 /// Finds the value stored for another listing of the same facility.
-struct ListingIndex<'a, T>(HashMap<ListingKey<'a>, Vec<(&'a Listing, &'a T)>>);
+struct ListingIndex<'a, T>(HashMap<ListingKey, Vec<(&'a Listing, &'a T)>>);
 
 impl<T> Default for ListingIndex<'_, T> {
     fn default() -> Self {
@@ -161,14 +164,18 @@ impl<'a, T> ListingIndex<'a, T> {
         namesakes.push((listing, value));
     }
 
+    fn get_namesakes(&self, listing: &Listing) -> &[(&'a Listing, &'a T)] {
+        self.0.get(&build_key(listing)).map_or(&[], Vec::as_slice)
+    }
+
     /// Prefers a listing with the same phone number, then the nearest one.
     fn find_best_match(
         &self,
         listing: &Listing,
         filter: impl Fn(&Listing, &T) -> bool,
     ) -> Option<&'a T> {
-        let namesakes = self.0.get(&build_key(listing))?.iter();
-        namesakes
+        self.get_namesakes(listing)
+            .iter()
             .filter(|(other, value)| filter(other, value))
             .filter_map(|(other, value)| {
                 let distance_km = measure_match_distance(listing, other)?;
@@ -179,9 +186,14 @@ impl<'a, T> ListingIndex<'a, T> {
     }
 }
 
-fn build_key(listing: &Listing) -> ListingKey<'_> {
+fn build_key(listing: &Listing) -> ListingKey {
     let name = text::normalize(&listing.name).replace(' ', "");
-    (listing.service_type, &listing.state, &listing.city, name)
+    (
+        listing.service_type,
+        listing.state.clone(),
+        listing.city.clone(),
+        name,
+    )
 }
 
 /// Returns the distance in km between two namesakes, or `None` if they are different facilities:

@@ -6,6 +6,9 @@ use super::listing::Listing;
 use crate::directory::entry::{EntrySource, MAX_NAME_LENGTH};
 use crate::spreadsheet::{ExtraCellsError, Row, Sheet};
 
+/// Matching compares a row with every namesake in its city, so this bounds the time of an import.
+pub const MAX_NAMESAKE_COUNT: usize = 200;
+
 pub struct ImportFile {
     pub source: EntrySource,
     pub rows: Vec<ImportRow>,
@@ -48,6 +51,8 @@ pub enum RowIssue {
     MissingPhoneAndPoint,
     #[error("duplicate of {0}")]
     Duplicate(String),
+    #[error("the file has more than {MAX_NAMESAKE_COUNT} entries of this name in this city")]
+    TooManyNamesakes,
 }
 
 /// Converts every row of `sheet` with `parse_listing`, which appends to the row's warnings.

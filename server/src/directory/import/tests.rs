@@ -193,6 +193,14 @@ fn namesakes_in_different_locations_are_separate_entries() {
 }
 
 #[test]
+fn namesakes_beyond_the_limit_are_skipped() {
+    let lines = (0..=200).map(|index| format!("police,Chowki,020 00000{index:03},Pune,,\n"));
+    let actions = plan_actions(parse_sheet_lines(&lines.collect::<String>()), &[]);
+    assert!(matches!(actions[199], Action::Add(_)));
+    assert_eq!(actions[200], Action::Skip(RowIssue::TooManyNamesakes));
+}
+
+#[test]
 fn corrected_coordinates_update_the_entry() {
     let stored_entries = store_file(parse_text(SHEET));
     let actions = plan_actions(
