@@ -25,6 +25,21 @@ CREATE TABLE directory_entries (
 
 CREATE INDEX directory_entries_city_index ON directory_entries (city, state) WHERE deleted_at IS NULL;
 
+-- One row, which tells every replica whether its cached directories are current.
+CREATE TABLE directory_revision (revision bigint PRIMARY KEY);
+INSERT INTO directory_revision VALUES (0);
+
+CREATE FUNCTION advance_directory_revision() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE directory_revision SET revision = revision + 1;
+    RETURN NULL;
+END;
+$$;
+
+CREATE TRIGGER directory_entries_revision_trigger
+    AFTER INSERT OR UPDATE OR DELETE OR TRUNCATE ON directory_entries
+    FOR EACH STATEMENT EXECUTE FUNCTION advance_directory_revision();
+
 CREATE TABLE personal_contacts (
     account_id uuid NOT NULL REFERENCES accounts (id) ON DELETE CASCADE,
     -- Chosen by the device, and therefore unique only within the account.

@@ -8,6 +8,7 @@ use sqlx::PgPool;
 use crate::accounts::{GoogleVerifier, SessionStore};
 use crate::brief::GeminiClient;
 use crate::config::Config;
+use crate::directory::DirectoryCache;
 use crate::news::{HeadlineCache, Poller};
 use crate::posts::ImageStore;
 use crate::rate_limit::RateLimits;
@@ -24,6 +25,7 @@ pub struct SharedState {
     pub rate_limits: RateLimits,
     pub google_verifier: GoogleVerifier,
     pub sessions: SessionStore,
+    pub directory_cache: DirectoryCache,
     pub images: ImageStore,
     pub poller: Poller,
     pub headline_cache: HeadlineCache,
@@ -36,6 +38,7 @@ impl AppState {
             rate_limits: RateLimits::new(config.rate_limit_per_minute),
             google_verifier: GoogleVerifier::new(&config.google)?,
             sessions: SessionStore::new(pool.clone()),
+            directory_cache: DirectoryCache::new(pool.clone()),
             images: ImageStore::new(&config.images)?,
             poller: Poller::new(&config.feeds, pool.clone(), clock.clone())?,
             headline_cache: HeadlineCache::new(pool.clone()),

@@ -1,6 +1,10 @@
 //! The directory of one city, which a device downloads whole and stores for offline use.
 
 use axum::extract::State;
+use axum::http::HeaderMap;
+use axum::response::Response;
+use moka::future::Cache;
+use moka::policy::EvictionPolicy;
 use serde::{Deserialize, Serialize};
 use sqlx::PgPool;
 use utoipa::{IntoParams, ToSchema};
@@ -10,13 +14,15 @@ use utoipa_axum::routes;
 use super::entry::DirectoryEntry;
 use crate::accounts::CurrentAccount;
 use crate::error::{ApiError, ApiResult};
-use crate::extract::{Json, Query};
+use crate::extract::Query;
+use crate::http::CompressedJson;
 use crate::places::{City, require_city};
 use crate::state::AppState;
 
 const MAX_ENTRY_COUNT: i64 = 4000;
 /// Android's AsyncStorage holds 2 MB per row and 6 MB in all, and a device stores up to 5 cities.
 const MAX_JSON_BYTES: usize = 750_000;
+const CACHE_CAPACITY_BYTES: u64 = 8 * 1024 * 1024;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(get_directory))
@@ -42,11 +48,47 @@ async fn get_directory(
     State(state): State<AppState>,
     _: CurrentAccount,
     Query(query): Query<DirectoryQuery>,
-) -> ApiResult<Json<Directory>> {
+    headers: HeaderMap,
+) -> ApiResult<Response> {
     let city = require_city(&query.city, query.state.as_deref())?;
-    let mut entries = load_ranked_entries(&state.pool, city).await?;
+    let body = state.directory_cache.get_body(city).await?;
+    body.into_response(&headers)
+}
+
+/// Response bodies by directory revision, city and state. Every write to the directory advances
+/// the revision, so no replica serves an outdated body.
+pub struct DirectoryCache {
+    pool: PgPool,
+    bodies: Cache<(i64, &'static str, &'static str), CompressedJson>,
+}
+
+impl DirectoryCache {
+    pub fn new(pool: PgPool) -> Self {
+        let bodies = Cache::builder()
+            .max_capacity(CACHE_CAPACITY_BYTES)
+            // The default policy would prefer an outdated revision's body for having had more hits.
+            .eviction_policy(EvictionPolicy::lru())
+            .weigher(|_, body: &CompressedJson| body.count_bytes().try_into().unwrap_or(u32::MAX))
+            .build();
+        Self { pool, bodies }
+    }
+
+    async fn get_body(&self, city: &'static City) -> ApiResult<CompressedJson> {
+        let revision = sqlx::query_scalar!("SELECT revision FROM directory_revision")
+            .fetch_one(&self.pool)
+            .await?;
+        let key = (revision, city.name, city.state);
+        Ok(self
+            .bodies
+            .try_get_with(key, build_body(&self.pool, city))
+            .await?)
+    }
+}
+
+async fn build_body(pool: &PgPool, city: &City) -> ApiResult<CompressedJson> {
+    let mut entries = load_ranked_entries(pool, city).await?;
     entries.truncate(count_fitting_entries(&entries).map_err(ApiError::internal)?);
-    Ok(Json(Directory { entries }))
+    CompressedJson::new(&Directory { entries })
 }
 
 async fn load_ranked_entries(pool: &PgPool, city: &City) -> sqlx::Result<Vec<DirectoryEntry>> {

@@ -8,6 +8,7 @@ mod import;
 
 use utoipa_axum::router::OpenApiRouter;
 
+pub use self::city::DirectoryCache;
 pub use self::import::{ImportArgs, import_directory};
 use crate::state::AppState;
 

@@ -1,5 +1,6 @@
 //! The HTTP server: listener, router, middleware and OpenAPI document.
 
+mod compressed_json;
 pub mod etag;
 mod health;
 mod middleware;
@@ -7,6 +8,7 @@ mod openapi;
 mod router;
 mod server;
 
+pub use self::compressed_json::CompressedJson;
 pub use self::openapi::build_openapi_document;
 pub use self::router::build_router;
 pub use self::server::serve;

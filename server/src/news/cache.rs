@@ -10,8 +10,9 @@ use sqlx::PgPool;
 use super::MAX_HEADLINE_AGE;
 use super::catalog::Catalog;
 use super::city_list::{CityList, ListKey, load_revision};
-use super::response::{CompressedJson, HeadlineList};
+use super::response::HeadlineList;
 use crate::error::{ApiError, ApiResult};
+use crate::http::CompressedJson;
 
 /// How long a list is served before its revision is compared with the database's.
 const REVALIDATION_INTERVAL: TimeDelta = TimeDelta::seconds(5);

@@ -59,6 +59,27 @@ async fn resident_gets_an_entry_that_a_moderator_added(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn change_on_one_replica_is_served_by_another_at_once(pool: PgPool) {
+    let resident = TestApp::start(pool.clone()).await.sign_in("asha").await;
+    let moderator = TestApp::start(pool).await.sign_in_moderator("meera").await;
+    let path = add_entry(&moderator, "Town Post").await;
+    assert_eq!(
+        get_entries(&resident, "/directory?city=Lucknow")
+            .await
+            .len(),
+        1
+    );
+
+    moderator.delete(&path).await;
+
+    assert!(
+        get_entries(&resident, "/directory?city=Lucknow")
+            .await
+            .is_empty()
+    );
+}
+
+#[sqlx::test]
 async fn another_city_has_an_empty_directory(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let moderator = app.sign_in_moderator("meera").await;

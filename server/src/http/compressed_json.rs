@@ -1,0 +1,66 @@
+//! A JSON response body that is compressed once and sent many times.
+
+use std::io::{Read, Write};
+
+use axum::body::Body;
+use axum::http::header::{ACCEPT_ENCODING, CONTENT_ENCODING, CONTENT_TYPE, ETAG, VARY};
+use axum::http::{HeaderMap, HeaderValue};
+use axum::response::Response;
+use bytes::Bytes;
+use flate2::Compression;
+use flate2::bufread::GzDecoder;
+use flate2::write::GzEncoder;
+use serde::Serialize;
+
+use super::etag::compute_etag;
+use crate::error::{ApiError, ApiResult};
+
+#[derive(Clone)]
+pub struct CompressedJson {
+    gzip: Bytes,
+    etag: HeaderValue,
+}
+
+impl CompressedJson {
+    pub fn new(value: &impl Serialize) -> ApiResult<Self> {
+        let json = serde_json::to_vec(value).map_err(ApiError::internal)?;
+        let mut encoder = GzEncoder::new(Vec::new(), Compression::default());
+        encoder.write_all(&json).map_err(ApiError::internal)?;
+        let gzip = encoder.finish().map_err(ApiError::internal)?;
+        Ok(Self {
+            gzip: gzip.into_boxed_slice().into(),
+            etag: compute_etag(&json)?,
+        })
+    }
+
+    pub fn count_bytes(&self) -> usize {
+        self.gzip.len()
+    }
+
+    /// Decompresses the body for the rare client that does not accept gzip.
+    pub fn into_response(self, request_headers: &HeaderMap) -> ApiResult<Response> {
+        let builder = Response::builder()
+            .header(CONTENT_TYPE, HeaderValue::from_static("application/json"))
+            .header(VARY, HeaderValue::from_static("accept-encoding"))
+            .header(ETAG, self.etag);
+        let response = if accepts_gzip(request_headers) {
+            let builder = builder.header(CONTENT_ENCODING, HeaderValue::from_static("gzip"));
+            builder.body(Body::from(self.gzip))
+        } else {
+            let mut json = Vec::new();
+            GzDecoder::new(&*self.gzip)
+                .read_to_end(&mut json)
+                .map_err(ApiError::internal)?;
+            builder.body(Body::from(json))
+        };
+        response.map_err(ApiError::internal)
+    }
+}
+
+/// Recognizes gzip without a quality value. Any other form is left to the compression middleware.
+fn accepts_gzip(headers: &HeaderMap) -> bool {
+    headers.get(ACCEPT_ENCODING).is_some_and(|value| {
+        let mut codings = value.as_bytes().split(|&byte| byte == b',');
+        codings.any(|coding| coding.trim_ascii() == b"gzip")
+    })
+}
