@@ -6,7 +6,7 @@ use super::lexicon::Meaning;
 use super::localities::LocalityIndex;
 use super::mentions::{Mention, Role, is_common_word};
 use crate::places::City;
-use crate::text::{AnalyzedText, TokenizedText};
+use crate::text::AnalyzedText;
 
 /// A story that names more cities is a round-up.
 const MAX_CITY_COUNT: usize = 3;
@@ -14,13 +14,12 @@ const MAX_CITY_COUNT: usize = 3;
 const TITLE_WEIGHT: i32 = 2;
 /// The initial score of a story in a city's feed, and of one with that city's desk prefix.
 const FEED_SCORE: i32 = 1;
-const DESK_SCORE: i32 = 3;
+const PREFIX_SCORE: i32 = 3;
 /// Much national news is filed from cities of this size, so their dateline alone proves nothing.
 const MIN_BUREAU_POPULATION: u32 = 2_500_000;
+const BUREAU_SCORE: i32 = -1;
 /// The name of a smaller city is often also that of a locality in another state: Kolar, Sultanpur.
 const MAX_NAMESAKE_POPULATION: u32 = 150_000;
-/// The characters that make a neighbourhood's name unlikely to be anything else.
-const MIN_DISTINCTIVE_LENGTH: usize = 7;
 
 /// Where an item was published.
 #[derive(Debug, Clone, Copy, Default)]
@@ -69,22 +68,20 @@ struct Story<'a> {
 }
 
 impl Story<'_> {
-    /// Takes the first of: the title's prefix, the dateline, the link's section, the feed's city.
+    /// Takes the first of: a dateline from elsewhere, the title's prefix, the link's section and the
+    /// feed's city.
     fn find_desk(&self, link: &str) -> Option<Desk> {
         let resolve_label = |evidence: &Evidence<'_>| self.resolve_name(evidence.label.as_ref()?);
-        let section = find_section_city(link, self.feed_state).or(self.feed_city);
-        let (city, initial_score) = match (resolve_label(&self.title), resolve_label(&self.summary))
-        {
-            (Some(city), _) => (city, DESK_SCORE),
-            (None, Some(city)) if Some(city) != section => {
-                (city, -i32::from(city.population >= MIN_BUREAU_POPULATION))
-            }
-            (None, _) => (section?, FEED_SCORE),
+        let prefix = resolve_label(&self.title);
+        let desk_city = prefix.or_else(|| find_section_city(link, self.feed_state)).or(self.feed_city);
+        let dateline = resolve_label(&self.summary).filter(|&city| Some(city) != desk_city && !desk_city.is_some_and(|home| self.summary.has_locality_label(home)));
+        let (city, initial_score) = match dateline {
+            Some(city) if city.population < MIN_BUREAU_POPULATION => (city, 0),
+            Some(city) if prefix.is_none() => (city, BUREAU_SCORE),
+            _ if prefix.is_some() => (desk_city?, PREFIX_SCORE),
+            _ => (desk_city?, FEED_SCORE),
         };
-        Some(Desk {
-            city,
-            initial_score,
-        })
+        Some(Desk { city, initial_score })
     }
 
     fn find_cities_from_desk(&self, desk: Desk) -> Vec<&'static City> {
@@ -115,7 +112,7 @@ impl Story<'_> {
     fn list_likely_other_cities(&self, desk: Desk) -> Vec<&'static City> {
         let home = desk.city;
         // Under "Agra News:", "मथुरा का युवक" is a visitor.
-        let weakest_role = if desk.initial_score == DESK_SCORE {
+        let weakest_role = if desk.initial_score == PREFIX_SCORE {
             Role::Plain
         } else {
             Role::Possessive
@@ -237,28 +234,10 @@ impl Story<'_> {
                         Meaning::Landmark(city) => Some(city),
                         _ => None,
                     }));
-                landmark_owner.or_else(|| find_sole_neighbourhood_owner(evidence.text, mention))
+                landmark_owner.or_else(|| evidence.find_sole_owner(mention))
             })
             .collect()
     }
-}
-
-/// Without a desk, a short name counts only as a venue, because many are also personal names.
-fn find_sole_neighbourhood_owner(text: &TokenizedText, mention: &Mention) -> Option<&'static City> {
-    let Some(Meaning::Neighbourhood(city)) = mention.meanings().next() else {
-        return None;
-    };
-    let is_sole_meaning = mention
-        .meanings()
-        .all(|meaning| meaning == Meaning::Neighbourhood(city));
-    let is_distinctive =
-        text.get_span(mention.span.clone()).chars().count() >= MIN_DISTINCTIVE_LENGTH;
-    let weakest_role = if is_distinctive {
-        Role::Origin
-    } else {
-        Role::Venue
-    };
-    (is_sole_meaning && mention.role >= weakest_role).then_some(city)
 }
 
 fn has_common_name(city: &City) -> bool {

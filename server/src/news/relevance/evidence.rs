@@ -3,7 +3,7 @@
 use std::ops::Range;
 
 use super::desk::find_label;
-use super::lexicon::Meaning;
+use super::lexicon::{Lexicon, Meaning};
 use super::localities::LocalityIndex;
 use super::mentions::{Mention, Role, find_mentions, has_other_sense, is_venue};
 use crate::places::City;
@@ -18,6 +18,8 @@ const MAX_LOCAL_CUE_SCORE: i32 = 3;
 
 /// Post office names have at most this many words that a headline repeats.
 const MAX_LOCALITY_WORD_COUNT: usize = 3;
+/// A neighbourhood's name of this many characters is unlikely to be anything else.
+const MIN_DISTINCTIVE_LENGTH: usize = 7;
 
 /// The mentions of a title or a summary, with its desk prefix or dateline set apart.
 pub struct Evidence<'a> {
@@ -106,6 +108,35 @@ impl<'a> Evidence<'a> {
         self.mentions
             .iter()
             .any(|mention| score_mention(mention, city) == OTHER_REGION_SCORE)
+    }
+
+    /// Whether the label is a locality of `city`, even if another city has the same name.
+    pub fn has_locality_label(&self, city: &City) -> bool {
+        self.label.as_ref().is_some_and(|label| LocalityIndex::get(city).contains(self.text, label.span.clone()))
+    }
+
+    /// Returns the city of the neighbourhood that `mention` names, if it can be nothing else. A short
+    /// name may be a person's, and a generic one ("New Town") may be abroad, so these must be venues.
+    pub fn find_sole_owner(&self, mention: &Mention) -> Option<&'static City> {
+        let Some(meaning @ Meaning::Neighbourhood(city)) = mention.meanings().next() else {
+            return None;
+        };
+        let is_generic = |index| {
+            !Lexicon::get()
+                .place_words
+                .get(self.text.get_word(index))
+                .is_empty()
+        };
+        let is_distinctive = self.text.get_span(mention.span.clone()).chars().count()
+            >= MIN_DISTINCTIVE_LENGTH
+            && !mention.span.clone().all(is_generic);
+        let weakest_role = if is_distinctive {
+            Role::Origin
+        } else {
+            Role::Venue
+        };
+        (mention.role >= weakest_role && mention.meanings().all(|other| other == meaning))
+            .then_some(city)
     }
 
     /// Lists the states that the text names.

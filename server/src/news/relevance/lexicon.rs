@@ -275,7 +275,7 @@ fn build_ambiguous_names() -> PhraseIndex<Ambiguity> {
 fn build_place_words() -> PhraseIndex<&'static str> {
     let mut index = PhraseIndex::default();
     for (spelling, variants) in parse_word_list(PLACE_WORDS) {
-        for variant in variants {
+        for variant in variants.into_iter().chain([spelling]) {
             index.insert(variant, spelling);
         }
     }

@@ -187,23 +187,17 @@ fn is_part_of_possessive_name(text: &TokenizedText, span: &Range<usize>) -> bool
     is_owner || is_owned
 }
 
+/// "आगरा के ताजगंज थाने" is a venue; "आगरा के युवक की मौत" is not.
 fn find_possessive_role(text: &TokenizedText, possessed_start: usize) -> Role {
-    let lexicon = Lexicon::get();
-    let first_function_word = (possessed_start..=possessed_start + MAX_POSSESSED_WORD_COUNT)
-        .take_while(|&index| text.get_separator(index) <= Separator::Hyphen)
-        .find(|&index| {
-            [
-                Marker::Postposition,
-                Marker::OriginAfter,
-                Marker::PossessiveAfter,
-            ]
-            .into_iter()
-            .any(|marker| lexicon.has_marker(text, index, marker))
-        });
-    match first_function_word {
-        Some(index) if lexicon.has_marker(text, index, Marker::Postposition) => Role::Venue,
-        _ => Role::Possessive,
-    }
+    let has_marker = |index, marker| Lexicon::get().has_marker(text, index, marker);
+    let is_venue = (possessed_start..=possessed_start + MAX_POSSESSED_WORD_COUNT)
+        .take_while(|&index| {
+            text.get_separator(index) <= Separator::Hyphen
+                && !has_marker(index, Marker::OriginAfter)
+                && !has_marker(index, Marker::PossessiveAfter)
+        })
+        .any(|index| has_marker(index, Marker::Postposition));
+    if is_venue { Role::Venue } else { Role::Possessive }
 }
 
 /// Whether the name at `span` of `text` is used in another sense, judging by its grammar and by

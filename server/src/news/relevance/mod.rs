@@ -21,3 +21,6 @@ pub use prepared::PreparedHeadline;
 pub fn warm_up() {
     lexicon::Lexicon::get();
 }
+
+#[cfg(test)]
+mod tests;

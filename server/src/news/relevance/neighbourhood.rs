@@ -20,13 +20,16 @@ pub struct NeighbourhoodMatcher {
 
 impl NeighbourhoodMatcher {
     pub fn new(label: &str, city: &City) -> Self {
-        let label = Label::parse(label, city);
+        let typed = Label::parse(label, city);
         let mut labels = LocalityIndex::get(city)
-            .find_names(&label)
+            .find_names(&typed)
             .unwrap_or_default()
             .to_vec();
-        if !labels.iter().any(|known| known.has_same_spelling(&label)) {
-            labels.push(label);
+        let abbreviated = abbreviate_name(label).map(|name| Label::parse(&name, city));
+        for label in std::iter::once(typed).chain(abbreviated) {
+            if !labels.iter().any(|known| known.has_same_spelling(&label)) {
+                labels.push(label);
+            }
         }
         labels.retain(|label| !label.is_empty());
         Self { labels }
@@ -39,6 +42,24 @@ impl NeighbourhoodMatcher {
                 && label.names.iter().all(|name| contains_name(headline, name))
         })
     }
+}
+
+/// Returns "MG Road" for "Mahatma Gandhi Road", as headlines shorten a road named after a person.
+fn abbreviate_name(label: &str) -> Option<String> {
+    let words: Vec<&str> = label.split_whitespace().collect();
+    let (kind, person) = words.split_last()?;
+    let initials: String = person
+        .iter()
+        .filter_map(|word| word.chars().next())
+        .collect();
+    let is_named_after_person = person.len() >= 2
+        && person
+            .iter()
+            .all(|word| word.len() > 2 && word.bytes().all(|letter| letter.is_ascii_alphabetic()))
+        && ["road", "marg", "nagar", "puram"]
+            .iter()
+            .any(|other| kind.eq_ignore_ascii_case(other));
+    is_named_after_person.then(|| format!("{initials} {kind}"))
 }
 
 fn contains_name(headline: &PreparedHeadline, name: &Name) -> bool {

@@ -63,3 +63,6 @@ impl<Id> StoryIndex<Id> {
         self.reports.push((report, story_id));
     }
 }
+
+#[cfg(test)]
+mod tests;

@@ -34,7 +34,10 @@ pub type TermId = u64;
 pub enum TermKind {
     Common,
     Event,
-    Actor,
+Person,
+Occupation,
+Vehicle,
+Thing,
     Number,
     /// A word that the vocabulary lacks.
     Rare,
@@ -53,15 +56,16 @@ static VOCABULARY: LazyLock<PhraseIndex<Option<Term>>> = LazyLock::new(|| {
     let mut index = PhraseIndex::default();
     for (key, phrases) in parse_word_list(STORY_WORDS) {
         for &phrase in &phrases {
+            let concept = |kind| Some(Term::new(phrases[0], kind));
             let term = match key {
                 "stop" => None,
-                "common" => Some(Term::new(
-                    strip_suffix(&normalize(phrase)),
-                    TermKind::Common,
-                )),
-                "event" => Some(Term::new(phrases[0], TermKind::Event)),
-                "actor" => Some(Term::new(phrases[0], TermKind::Actor)),
-                "synonyms" => Some(Term::new(phrases[0], TermKind::Rare)),
+                "common" => Some(Term::new(strip_suffix(&normalize(phrase)), TermKind::Common)),
+                "event" => concept(TermKind::Event),
+                "person" => concept(TermKind::Person),
+                "occupation" => concept(TermKind::Occupation),
+                "vehicle" => concept(TermKind::Vehicle),
+                "thing" => concept(TermKind::Thing),
+                "synonyms" => concept(TermKind::Rare),
                 _ if key.parse::<u32>().is_ok() => Some(Term::new(key, TermKind::Number)),
                 _ => panic!("unknown class in story-words.txt: {key}"),
             };

@@ -121,3 +121,6 @@ fn parse_cue(key: &str) -> Option<Cue> {
         _ => None,
     }
 }
+
+#[cfg(test)]
+mod tests;
