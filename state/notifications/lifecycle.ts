@@ -68,9 +68,11 @@ function useTapNavigation(): void {
   const openTarget = useEffectEvent(({ screen, article, postId }: NotificationTarget) => {
     selectArea(primaryArea);
     if (screen === 'home') void queryClient.invalidateQueries({ queryKey: ['list_city_notices'] });
-    router.navigate(
-      { home: '/', news: '/news', brief: '/brief', post: `/posts/${postId}` }[screen],
-    );
+    const path = { home: '/', news: '/news', brief: '/brief', post: `/posts/${postId}` }[screen];
+    const isTab = screen === 'home' || screen === 'news';
+    // From a stack screen, `navigate` would push a second set of tabs.
+    if (isTab && router.canDismiss()) router.dismissTo(path);
+    else router.navigate(path);
     if (article) openArticle(article);
   });
 

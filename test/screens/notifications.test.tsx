@@ -160,6 +160,21 @@ test('a tapped notice opens Home in the primary area', async () => {
   expect(services.storage.read(currentAreaValue)).toEqual(kothrud);
 });
 
+test('taps return to the existing tabs from any screen', async () => {
+  const { notifier } = await renderSubscriber();
+
+  for (const [target, expectedPath] of [
+    ['brief', '/brief'],
+    ['news', '/news'],
+    ['home', '/'],
+  ]) {
+    await act(async () => notifier.tapListener({ screen: target }));
+    expect(screen).toHavePathname(expectedPath);
+  }
+
+  expect(screen.getAllByTestId('home-screen', { includeHiddenElements: true })).toHaveLength(1);
+});
+
 test('a tapped notification with unknown data opens nothing', async () => {
   const { notifier } = await renderSubscriber();
 
