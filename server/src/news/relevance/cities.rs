@@ -73,15 +73,23 @@ impl Story<'_> {
     fn find_desk(&self, link: &str) -> Option<Desk> {
         let resolve_label = |evidence: &Evidence<'_>| self.resolve_name(evidence.label.as_ref()?);
         let prefix = resolve_label(&self.title);
-        let desk_city = prefix.or_else(|| find_section_city(link, self.feed_state)).or(self.feed_city);
-        let dateline = resolve_label(&self.summary).filter(|&city| Some(city) != desk_city && !desk_city.is_some_and(|home| self.summary.has_locality_label(home)));
+        let desk_city = prefix
+            .or_else(|| find_section_city(link, self.feed_state))
+            .or(self.feed_city);
+        let dateline = resolve_label(&self.summary).filter(|&city| {
+            Some(city) != desk_city
+                && !desk_city.is_some_and(|home| self.summary.has_locality_label(home))
+        });
         let (city, initial_score) = match dateline {
             Some(city) if city.population < MIN_BUREAU_POPULATION => (city, 0),
             Some(city) if prefix.is_none() => (city, BUREAU_SCORE),
             _ if prefix.is_some() => (desk_city?, PREFIX_SCORE),
             _ => (desk_city?, FEED_SCORE),
         };
-        Some(Desk { city, initial_score })
+        Some(Desk {
+            city,
+            initial_score,
+        })
     }
 
     fn find_cities_from_desk(&self, desk: Desk) -> Vec<&'static City> {

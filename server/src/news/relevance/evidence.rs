@@ -112,7 +112,9 @@ impl<'a> Evidence<'a> {
 
     /// Whether the label is a locality of `city`, even if another city has the same name.
     pub fn has_locality_label(&self, city: &City) -> bool {
-        self.label.as_ref().is_some_and(|label| LocalityIndex::get(city).contains(self.text, label.span.clone()))
+        self.label
+            .as_ref()
+            .is_some_and(|label| LocalityIndex::get(city).contains(self.text, label.span.clone()))
     }
 
     /// Returns the city of the neighbourhood that `mention` names, if it can be nothing else. A short

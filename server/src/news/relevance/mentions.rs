@@ -197,7 +197,11 @@ fn find_possessive_role(text: &TokenizedText, possessed_start: usize) -> Role {
                 && !has_marker(index, Marker::PossessiveAfter)
         })
         .any(|index| has_marker(index, Marker::Postposition));
-    if is_venue { Role::Venue } else { Role::Possessive }
+    if is_venue {
+        Role::Venue
+    } else {
+        Role::Possessive
+    }
 }
 
 /// Whether the name at `span` of `text` is used in another sense, judging by its grammar and by

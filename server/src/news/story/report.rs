@@ -17,7 +17,12 @@ const MIN_DETAIL_COUNT: usize = 2;
 const MIN_SAME_PUBLISHER_OVERLAP: f32 = 0.9;
 /// A summary has many words, so sharing one of them means less.
 const SUMMARY_WEIGHT: f32 = 0.5;
-const PARTICIPANT_KINDS: [TermKind; 4] = [TermKind::Person, TermKind::Occupation, TermKind::Vehicle, TermKind::Thing];
+const PARTICIPANT_KINDS: [TermKind; 4] = [
+    TermKind::Person,
+    TermKind::Occupation,
+    TermKind::Vehicle,
+    TermKind::Thing,
+];
 
 /// One publisher's report, reduced to what identifies its event.
 #[derive(Debug)]
@@ -67,7 +72,10 @@ impl Report {
     }
 
     fn has_same_details(&self, other: &Self, overlap: f32) -> bool {
-        if PARTICIPANT_KINDS.into_iter().any(|kind| self.has_conflict(other, kind)) {
+        if PARTICIPANT_KINDS
+            .into_iter()
+            .any(|kind| self.has_conflict(other, kind))
+        {
             return false;
         }
         if self.has_location_of(other) || other.has_location_of(self) {
@@ -145,6 +153,6 @@ fn get_weight(term: &Term) -> f32 {
     match term.kind {
         TermKind::Common => 0.3,
         TermKind::Location => 1.5,
-_ => 1.0,
+        _ => 1.0,
     }
 }

@@ -34,10 +34,10 @@ pub type TermId = u64;
 pub enum TermKind {
     Common,
     Event,
-Person,
-Occupation,
-Vehicle,
-Thing,
+    Person,
+    Occupation,
+    Vehicle,
+    Thing,
     Number,
     /// A word that the vocabulary lacks.
     Rare,
@@ -59,7 +59,10 @@ static VOCABULARY: LazyLock<PhraseIndex<Option<Term>>> = LazyLock::new(|| {
             let concept = |kind| Some(Term::new(phrases[0], kind));
             let term = match key {
                 "stop" => None,
-                "common" => Some(Term::new(strip_suffix(&normalize(phrase)), TermKind::Common)),
+                "common" => Some(Term::new(
+                    strip_suffix(&normalize(phrase)),
+                    TermKind::Common,
+                )),
                 "event" => concept(TermKind::Event),
                 "person" => concept(TermKind::Person),
                 "occupation" => concept(TermKind::Occupation),

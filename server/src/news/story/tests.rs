@@ -11,7 +11,12 @@ const SAME_FIRE: &str = "Blaze at Aliganj godown";
 fn build_report(text: &str, publisher: &str, delay: TimeDelta) -> Report {
     let (title, summary) = text.split_once('|').unwrap_or((text, ""));
     let city = Gazetteer::get().resolve_city("Lucknow", None).unwrap();
-    Report::new(&AnalyzedText::new(title, summary), city, publisher, DateTime::UNIX_EPOCH + delay)
+    Report::new(
+        &AnalyzedText::new(title, summary),
+        city,
+        publisher,
+        DateTime::UNIX_EPOCH + delay,
+    )
 }
 
 fn is_merged_with(first: &str, second: Report) -> bool {
@@ -32,7 +37,10 @@ fn synonyms_at_one_location_merge() {
 
 #[test]
 fn hindi_reports_merge_despite_prefix_and_spacing() {
-    assert!(is_merged("गोमती नगर में गोदाम में आग", "Lucknow News: गोमतीनगर के गोदाम में अग्निकांड"));
+    assert!(is_merged(
+        "गोमती नगर में गोदाम में आग",
+        "Lucknow News: गोमतीनगर के गोदाम में अग्निकांड"
+    ));
 }
 
 #[test]
@@ -43,32 +51,51 @@ fn different_locations_do_not_merge() {
 #[test]
 fn different_locations_in_the_summaries_do_not_merge() {
     let title = "Ancient banyan uprooted overnight";
-    assert!(!is_merged(&format!("{title}|It stood in Aliganj."), &format!("{title}|It stood in Chinhat.")));
+    assert!(!is_merged(
+        &format!("{title}|It stood in Aliganj."),
+        &format!("{title}|It stood in Chinhat.")
+    ));
 }
 
 #[test]
 fn different_vehicles_at_one_location_do_not_merge() {
-    assert!(!is_merged("Truck kills cyclist in Aliganj", "Bus kills cyclist in Aliganj"));
+    assert!(!is_merged(
+        "Truck kills cyclist in Aliganj",
+        "Bus kills cyclist in Aliganj"
+    ));
 }
 
 #[test]
 fn different_amounts_without_a_location_do_not_merge() {
-    assert!(!is_merged("Banker loses Rs 40 lakh in parcel scam", "Banker loses Rs 15 lakh in parcel scam"));
+    assert!(!is_merged(
+        "Banker loses Rs 40 lakh in parcel scam",
+        "Banker loses Rs 15 lakh in parcel scam"
+    ));
 }
 
 #[test]
 fn a_rising_toll_at_one_location_merges() {
-    assert!(is_merged("Two killed in Aliganj wall collapse", "Five dead in Aliganj wall collapse"));
+    assert!(is_merged(
+        "Two killed in Aliganj wall collapse",
+        "Five dead in Aliganj wall collapse"
+    ));
 }
 
 #[test]
 fn generic_titles_do_not_merge() {
-    assert!(!is_merged("Man killed in road accident", "Youth dies in road crash"));
+    assert!(!is_merged(
+        "Man killed in road accident",
+        "Youth dies in road crash"
+    ));
 }
 
 #[test]
 fn similar_titles_of_one_publisher_do_not_merge() {
-    let second = build_report("Fire at Aliganj godown sparks insurance row", "Daily", TimeDelta::hours(1));
+    let second = build_report(
+        "Fire at Aliganj godown sparks insurance row",
+        "Daily",
+        TimeDelta::hours(1),
+    );
     assert!(!is_merged_with(FIRE, second));
 }
 
@@ -81,13 +108,20 @@ fn reports_outside_the_window_do_not_merge() {
 #[test]
 fn the_most_similar_story_wins() {
     let mut index = StoryIndex::default();
-    for (id, title) in [FIRE, "Fire guts warehouse in Aliganj, stock burnt"].into_iter().enumerate() {
+    for (id, title) in [FIRE, "Fire guts warehouse in Aliganj, stock burnt"]
+        .into_iter()
+        .enumerate()
+    {
         index.insert(build_report(title, "Daily", TimeDelta::zero()), id);
     }
-    assert_eq!(index.find_story(&build_report(SAME_FIRE, "Herald", TimeDelta::zero())), Some(&0));
+    assert_eq!(
+        index.find_story(&build_report(SAME_FIRE, "Herald", TimeDelta::zero())),
+        Some(&0)
+    );
 }
 
-const TITLE_PATTERN: &str = "((fire|blaze|truck|bus|in Aliganj|in Chinhat|two|40|banyan|temple|\\PC) ){0,7}";
+const TITLE_PATTERN: &str =
+    "((fire|blaze|truck|bus|in Aliganj|in Chinhat|two|40|banyan|temple|\\PC) ){0,7}";
 
 proptest! {
     #![proptest_config(build_seeded_config())]

@@ -12,7 +12,11 @@ fn each_topic_has_phrases_in_both_languages() {
     for (english, hindi, topic) in [
         ("Water cut on Monday", "कल नहीं आएगा पानी", Topic::Water),
         ("Power cut on Monday", "कल बिजली कटौती", Topic::Power),
-        ("Traffic diversions on Monday", "कल रूट डायवर्जन", Topic::Traffic),
+        (
+            "Traffic diversions on Monday",
+            "कल रूट डायवर्जन",
+            Topic::Traffic,
+        ),
         ("Heavy rain on Monday", "कल भारी बारिश", Topic::Weather),
         ("Fire at a godown", "गोदाम में आग", Topic::Safety),
     ] {
@@ -48,7 +52,10 @@ fn an_idiom_has_no_topic() {
 
 #[test]
 fn a_utility_outranks_its_cause() {
-    assert_eq!(classify_title("Heavy rain causes power cuts"), Some(Topic::Power));
+    assert_eq!(
+        classify_title("Heavy rain causes power cuts"),
+        Some(Topic::Power)
+    );
 }
 
 #[test]

@@ -28,7 +28,10 @@ fn find_in_national_feed(title: &str) -> Vec<&'static str> {
 
 #[test]
 fn a_story_without_evidence_belongs_to_its_feed() {
-    assert_eq!(find_in_city_feed("Pune", "Library extends its hours"), ["Pune"]);
+    assert_eq!(
+        find_in_city_feed("Pune", "Library extends its hours"),
+        ["Pune"]
+    );
 }
 
 #[test]
@@ -48,7 +51,10 @@ fn a_hindi_city_name_may_have_another_vowel_length() {
 
 #[test]
 fn a_longer_name_hides_the_city_inside_it() {
-    assert_eq!(find_in_national_feed("New library in Greater Noida"), ["Greater Noida"]);
+    assert_eq!(
+        find_in_national_feed("New library in Greater Noida"),
+        ["Greater Noida"]
+    );
 }
 
 #[test]
@@ -71,7 +77,10 @@ fn a_possessive_before_a_location_is_a_venue() {
 
 #[test]
 fn a_destination_does_not_override_the_feed() {
-    assert_eq!(find_in_city_feed("Patna", "New flight to Jaipur"), ["Patna"]);
+    assert_eq!(
+        find_in_city_feed("Patna", "New flight to Jaipur"),
+        ["Patna"]
+    );
 }
 
 #[test]
@@ -81,12 +90,18 @@ fn a_road_named_after_a_city_is_not_that_city() {
 
 #[test]
 fn listed_cities_share_a_venue_marker() {
-    assert_eq!(find_in_national_feed("Rain in Agra and Mathura"), ["Agra", "Mathura"]);
+    assert_eq!(
+        find_in_national_feed("Rain in Agra and Mathura"),
+        ["Agra", "Mathura"]
+    );
 }
 
 #[test]
 fn a_locality_named_like_another_city_stays_in_its_feed() {
-    assert_eq!(find_in_city_feed("Ghaziabad", "Theft in Kaushambi"), ["Ghaziabad"]);
+    assert_eq!(
+        find_in_city_feed("Ghaziabad", "Theft in Kaushambi"),
+        ["Ghaziabad"]
+    );
 }
 
 #[test]
@@ -117,7 +132,10 @@ fn a_name_after_a_personal_title_is_not_a_city() {
 
 #[test]
 fn a_team_is_not_its_city() {
-    assert_eq!(find_in_city_feed("Mumbai", "Mumbai Indians name a captain"), NO_CITY);
+    assert_eq!(
+        find_in_city_feed("Mumbai", "Mumbai Indians name a captain"),
+        NO_CITY
+    );
 }
 
 #[test]
@@ -143,7 +161,10 @@ fn an_abbreviation_must_be_in_capitals() {
 
 #[test]
 fn a_unique_neighbourhood_implies_its_city() {
-    assert_eq!(find_in_national_feed("Velachery gets a library"), ["Chennai"]);
+    assert_eq!(
+        find_in_national_feed("Velachery gets a library"),
+        ["Chennai"]
+    );
 }
 
 #[test]
@@ -153,12 +174,18 @@ fn a_neighbourhood_of_several_cities_implies_none() {
 
 #[test]
 fn state_news_is_dropped_from_a_city_feed() {
-    assert_eq!(find_in_city_feed("Lucknow", "U.P. revises school calendar"), NO_CITY);
+    assert_eq!(
+        find_in_city_feed("Lucknow", "U.P. revises school calendar"),
+        NO_CITY
+    );
 }
 
 #[test]
 fn an_incident_under_a_state_prefix_is_local() {
-    assert_eq!(find_in_city_feed("Agra", "UP: चोरी का आरोपी गिरफ्तार"), ["Agra"]);
+    assert_eq!(
+        find_in_city_feed("Agra", "UP: चोरी का आरोपी गिरफ्तार"),
+        ["Agra"]
+    );
 }
 
 #[test]
@@ -170,18 +197,28 @@ fn a_locality_outweighs_national_cues() {
 #[test]
 fn a_bureau_dateline_alone_is_not_local() {
     let summary = "NEW DELHI: The order takes effect soon.";
-    assert_eq!(find_names("Fees revised", summary, Origin::default()), NO_CITY);
+    assert_eq!(
+        find_names("Fees revised", summary, Origin::default()),
+        NO_CITY
+    );
 }
 
 #[test]
 fn a_bureau_dateline_with_a_local_cue_is_local() {
     let summary = "NEW DELHI: The mayor signed the order.";
-    assert_eq!(find_names("Fees revised", summary, Origin::default()), ["Delhi"]);
+    assert_eq!(
+        find_names("Fees revised", summary, Origin::default()),
+        ["Delhi"]
+    );
 }
 
 #[test]
 fn a_dateline_overrides_the_desk_prefix() {
-    let cities = find_names("Agra News: मेला शुरू", "मथुरा। मेला दस दिन चलेगा।", build_origin("Agra"));
+    let cities = find_names(
+        "Agra News: मेला शुरू",
+        "मथुरा। मेला दस दिन चलेगा।",
+        build_origin("Agra"),
+    );
     assert_eq!(cities, ["Mathura"]);
 }
 

@@ -48,7 +48,8 @@ fn a_gazetteer_alias_matches() {
 
 #[test]
 fn the_summary_is_searched() {
-    let headline = PreparedHeadline::new(&AnalyzedText::new("Fair opens", "It is in Shanti Nagar."));
+    let headline =
+        PreparedHeadline::new(&AnalyzedText::new("Fair opens", "It is in Shanti Nagar."));
     assert!(NeighbourhoodMatcher::new("Shanti Nagar", get_city(SMALL_CITY)).is_match(&headline));
 }
 
@@ -84,7 +85,10 @@ fn lower_case_words_do_not_match() {
 
 #[test]
 fn a_name_does_not_end_inside_a_known_phrase() {
-    assert!(!is_match("Pragati Nagar", "काम में प्रगति नगर निगम के लिए चुनौती"));
+    assert!(!is_match(
+        "Pragati Nagar",
+        "काम में प्रगति नगर निगम के लिए चुनौती"
+    ));
 }
 
 #[test]
@@ -110,7 +114,11 @@ fn a_city_is_not_a_misspelling_of_the_label() {
 
 #[test]
 fn a_common_word_does_not_match_in_its_other_sense() {
-    assert!(!is_match_in("Lucknow", "Ashiyana", "हर परिवार का आशियाना बनेगा"));
+    assert!(!is_match_in(
+        "Lucknow",
+        "Ashiyana",
+        "हर परिवार का आशियाना बनेगा"
+    ));
 }
 
 #[test]
