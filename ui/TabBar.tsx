@@ -82,7 +82,7 @@ const useStyles = createThemedStyles((palette) => ({
     justifyContent: 'center',
     gap: 1,
     minWidth: size.touchTarget,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     borderRadius: radius.pill,
   },
   selectedTab: { backgroundColor: palette.tones.accent.tint },

@@ -14,7 +14,6 @@ export { EnvelopeSimpleIcon as envelopeSimple } from 'phosphor-react-native/src/
 export { BuildingsIcon as buildings } from 'phosphor-react-native/src/icons/Buildings';
 export { CalendarBlankIcon as calendarBlank } from 'phosphor-react-native/src/icons/CalendarBlank';
 export { CalendarStarIcon as calendarStar } from 'phosphor-react-native/src/icons/CalendarStar';
-export { CameraIcon as camera } from 'phosphor-react-native/src/icons/Camera';
 export { CaretDownIcon as caretDown } from 'phosphor-react-native/src/icons/CaretDown';
 export { CaretLeftIcon as caretLeft } from 'phosphor-react-native/src/icons/CaretLeft';
 export { CaretRightIcon as caretRight } from 'phosphor-react-native/src/icons/CaretRight';
@@ -31,7 +30,6 @@ export { FaceMaskIcon as faceMask } from 'phosphor-react-native/src/icons/FaceMa
 export { FireTruckIcon as fireTruck } from 'phosphor-react-native/src/icons/FireTruck';
 export { FirstAidKitIcon as firstAidKit } from 'phosphor-react-native/src/icons/FirstAidKit';
 export { FlagIcon as flag } from 'phosphor-react-native/src/icons/Flag';
-export { FlameIcon as flame } from 'phosphor-react-native/src/icons/Flame';
 export { GearSixIcon as gearSix } from 'phosphor-react-native/src/icons/GearSix';
 export { GiftIcon as gift } from 'phosphor-react-native/src/icons/Gift';
 export { GraduationCapIcon as graduationCap } from 'phosphor-react-native/src/icons/GraduationCap';

@@ -88,7 +88,12 @@ export function HourlyCard({ hours, now }: { hours: HourlyPoint[]; now: number }
                 role="listitem"
                 style={[styles.cell, isNow && styles.currentCell]}
               >
-                <Text variant="tab" color={isNow ? 'accent' : 'muted'} numberOfLines={1}>
+                <Text
+                  variant="tab"
+                  color={isNow ? 'accent' : 'muted'}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                >
                   {isNow ? t('now') : formatHour(time, language)}
                 </Text>
                 <Text
