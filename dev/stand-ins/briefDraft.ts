@@ -33,6 +33,8 @@ const EVENT_SENTENCE_COUNT = 2;
 
 const englishPhrases = {
   fullStop: '.',
+  openingWithSmog: (story: string) => `${story}, and the air is unhealthy today.`,
+  openingWithHigh: (story: string, high: string) => `${story}, and today peaks at ${high}.`,
   range: (low: string, high: string) => `Expect a low of ${low} and a high of ${high} today.`,
   mask: (aqi: number) => `The air is unhealthy (US AQI ${aqi}), so wear a mask outdoors.`,
   shade: 'The sun is harsh at midday, so stay in the shade.',
@@ -47,6 +49,8 @@ const phrasesByLanguage: Record<Language, typeof englishPhrases> = {
   en: englishPhrases,
   hi: {
     fullStop: '।',
+    openingWithSmog: (story) => `${story}, और आज हवा ख़राब है।`,
+    openingWithHigh: (story, high) => `${story}, और आज पारा ${high} तक जाएगा।`,
     range: (low, high) => `आज पारा ${low} से ${high} के बीच रहेगा।`,
     mask: (aqi) => `हवा ख़राब है (US AQI ${aqi}), इसलिए बाहर निकलें तो मास्क ज़रूर पहनें।`,
     shade: 'दोपहर में धूप तेज़ रहेगी, छाँव में रहें।',
@@ -57,11 +61,13 @@ const phrasesByLanguage: Record<Language, typeof englishPhrases> = {
   },
 };
 
+const isSmoggy = (usAqi: number | null): usAqi is number => usAqi !== null && usAqi > 150;
+
 function describeWeather(weather: PromptWeather, language: Language): string[] {
   const { low, high, usAqi, uvIndex, rainProbabilityPercent: rainPercent } = weather;
   const phrases = phrasesByLanguage[language];
   const advice = [
-    usAqi !== null && usAqi > 150 && phrases.mask(usAqi),
+    isSmoggy(usAqi) && phrases.mask(usAqi),
     uvIndex !== null && uvIndex >= 8 && phrases.shade,
     rainPercent !== null && rainPercent >= 60 && phrases.umbrella(rainPercent),
   ].find((text) => text !== false);
@@ -76,6 +82,18 @@ function describeEvent(event: PromptEvent, { today, language }: BriefPrompt): st
   return phrases.futureEvent(event, formatLongDate(parseIstDate(firstDate), language));
 }
 
+/** Joins the first clause of the leading headline with the weather, when there are both. */
+function buildOpening({ headlines: [lead], weather, language }: BriefPrompt) {
+  const phrases = phrasesByLanguage[language];
+  // The server replaces an opening without sources by the brief's first sentence.
+  if (!lead || !weather?.high) return { text: '', sources: [] };
+  const story = lead.title.replace(/(,| as) .*/, '');
+  const text = isSmoggy(weather.usAqi)
+    ? phrases.openingWithSmog(story)
+    : phrases.openingWithHigh(story, weather.high);
+  return { text, sources: [lead.ref, weather.ref] };
+}
+
 /** Does by template what the instruction asks of Gemini. Each version cites other headlines. */
 export function buildBriefDraft(prompt: BriefPrompt) {
   const { language, version, headlines, weather, events } = prompt;
@@ -84,17 +102,14 @@ export function buildBriefDraft(prompt: BriefPrompt) {
   const offset = (version * 2) % Math.max(others.length, 1);
   const followers = [...others.slice(offset), ...others.slice(0, offset)];
   const selectedHeadlines = lead ? [lead, ...followers].slice(0, NEWS_SENTENCE_COUNT) : [];
-  const weatherSentences = weather ? describeWeather(weather, language) : [];
 
   return {
-    opening: lead
-      ? { text: lead.title + fullStop, sources: [lead.ref] }
-      : { text: weatherSentences[0] ?? '', sources: weather ? [weather.ref] : [] },
+    opening: buildOpening(prompt),
     news: selectedHeadlines.map(({ ref, title, summary }) => ({
       source: ref,
       text: ref === lead?.ref ? `${title}${fullStop} ${summary}` : title + fullStop,
     })),
-    weather: weatherSentences,
+    weather: weather ? describeWeather(weather, language) : [],
     events: events
       .slice(0, EVENT_SENTENCE_COUNT)
       .map((event) => ({ source: event.ref, text: describeEvent(event, prompt) })),

@@ -31,11 +31,11 @@ defineScenario('brief-yesterday-offline', async ({ app, page, t }) => {
   await app.goOffline();
   await page.clock.setSystemTime(Date.now() + DAY_MS);
   await page.reload();
-  await expect(page.getByText(t('brief:yesterdayTitle'))).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('brief:yesterdayTitle') })).toBeVisible();
 });
 
 for (const [name, route] of [
-  ['brief', '/brief'],
+  ['brief-screen', '/brief'],
   ['brief-card', '/'],
 ]) {
   defineScenario(`${name}-generating`, async ({ app, page, overrides, t }) => {
@@ -43,12 +43,12 @@ for (const [name, route] of [
     const request = page.waitForRequest('**/api/brief');
     await app.open(route);
     await request;
-    await expect(page.getByText(t('brief:generating'))).toBeVisible();
+    await expect(page.getByTestId(name).getByText(t('brief:generating'))).toBeVisible();
   });
 
   defineScenario(`${name}-unavailable`, async ({ app, page, overrides, t }) => {
     overrides.add({ path: '/api/brief', response: { status: 503 } });
     await app.open(route);
-    await expect(page.getByText(t('brief:unavailable'))).toBeVisible();
+    await expect(page.getByTestId(name).getByText(t('brief:unavailable'))).toBeVisible();
   });
 }

@@ -59,6 +59,7 @@ export function BriefFeedback({ briefId }: { briefId: string }) {
           <Row
             key={reason}
             label={t(`feedback.reasons.${reason}`)}
+            trailing={null}
             onPress={() => {
               setIsSheetVisible(false);
               rateBrief({ isHelpful: false, reason });
