@@ -18,8 +18,9 @@ interface ListRowProps {
   children: ReactNode;
 }
 
-export function joinCaption(...parts: (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+/** Joins short parts so that a line breaks between them, never inside a phone number. */
+export function joinCaption(...parts: (string | undefined)[]): string {
+  return parts.flatMap((part) => part?.replaceAll(' ', '\u00a0') ?? []).join(' · ');
 }
 
 export function ListRow({ title, caption, chip, onPress, children }: ListRowProps) {

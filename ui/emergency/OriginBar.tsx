@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
   // The button's touch target extends into the gaps above and below.
   bar: { flexDirection: 'row', alignItems: 'center', marginVertical: -spacing.md, paddingLeft: 6 },
   label: { flex: 1, paddingVertical: spacing.sm },
-  button: { maxWidth: '60%', paddingHorizontal: 6 },
+  button: { maxWidth: '68%', paddingHorizontal: 6 },
 });
