@@ -12,7 +12,7 @@ import { Chip } from '../Chip';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { TopicTile } from './TopicTile';
+import { TopicLabel } from './TopicLabel';
 
 /** A headline with the reports that share its read state. */
 export interface HeadlineSelection {
@@ -65,12 +65,10 @@ export function HeadlineRow({
       onLongPress={showActions}
       style={styles.row}
     >
-      <View style={styles.titleLine}>
-        <Text variant={variant} color={isRead ? 'muted' : 'heading'} style={styles.title}>
-          {title}
-        </Text>
-        {topic && <TopicTile topic={topic} />}
-      </View>
+      {topic && <TopicLabel topic={topic} />}
+      <Text variant={variant} color={isRead ? 'muted' : 'heading'}>
+        {title}
+      </Text>
       <View style={styles.details}>
         <Chip
           testID="scope-chip"
@@ -78,25 +76,28 @@ export function HeadlineRow({
           tone={scope === 'city' ? 'neutral' : 'accent'}
           icon={scope === 'city' ? 'buildings' : 'mapPin'}
         />
-        <Text variant="caption" style={styles.byline}>
-          {`${sourceName} · ${time.replaceAll(' ', NO_BREAK_SPACE)}`}
-        </Text>
-        {/* Always laid out, so that reading a story cannot change the row's height. */}
-        <View style={!isRead && styles.invisible}>
-          <Icon name="check" size={13} color="muted" weight="bold" />
+        <View style={styles.byline}>
+          <Text variant="caption" style={styles.bylineText}>{`${sourceName} · ${time}`}</Text>
+          {/* Always laid out, so that reading a story cannot change the row's height. */}
+          <View style={!isRead && styles.invisible}>
+            <Icon name="check" size={13} color="muted" weight="bold" />
+          </View>
         </View>
       </View>
     </Touchable>
   );
 }
 
-const NO_BREAK_SPACE = '\u00a0';
-
 const styles = StyleSheet.create({
   row: { gap: 6, paddingVertical: spacing.md },
-  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  title: { flex: 1 },
-  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  byline: { flexShrink: 1 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  byline: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.xs },
+  bylineText: { flexShrink: 1 },
   invisible: { opacity: 0 },
 });

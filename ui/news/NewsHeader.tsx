@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { StoryFilter } from '../../core/news/stories';
 import { formatRelativeTime } from '../../core/time';
@@ -18,6 +18,8 @@ import { SettingsButton, TopBar } from '../TopBar';
 import { OtherLanguageNotice } from './OtherLanguageNotice';
 
 const MAX_SEARCH_LENGTH = 80;
+/** A narrower screen omits the city and the filter icons, so that the last filter stays in view. */
+const MIN_FULL_HEADER_WIDTH = 375;
 
 const filterOptions: { value: StoryFilter; icon?: IconName; isScope?: boolean }[] = [
   { value: 'all' },
@@ -36,13 +38,19 @@ interface NewsHeaderProps {
 }
 
 /** Stays on one line, so that a refresh cannot change the header's height. */
-function Caption({ headlines: { query, now } }: { headlines: Headlines }) {
+function Caption({
+  areaName,
+  headlines: { query, now },
+}: {
+  areaName: string;
+  headlines: Headlines;
+}) {
   const { t } = useTranslation('news');
   const time = formatRelativeTime(query.dataUpdatedAt, now, useLanguage());
   return (
     <View style={styles.caption}>
       <Text variant="caption" numberOfLines={1} style={styles.areaName}>
-        {useAreaNames().full}
+        {areaName}
       </Text>
       {query.data && (
         <Text variant="caption" numberOfLines={1} style={styles.age}>
@@ -63,16 +71,24 @@ export function NewsHeader({
   const { t } = useTranslation('news');
   const hasScopes = hasNeighbourhood(useArea());
   const offlineStatus = useOfflineStatus([headlines.query]);
+  const areaNames = useAreaNames();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_HEADER_WIDTH;
   const isSearching = searchText !== null;
   const options = filterOptions
     .filter(({ isScope }) => hasScopes || !isScope)
-    .map((option) => ({ ...option, label: t(`filters.${option.value}`) }));
+    .map(({ value, icon }) => ({
+      value,
+      icon: isNarrow ? undefined : icon,
+      label: t(`filters.${value}`),
+    }));
 
   return (
     <View>
       <TopBar
         title={t('title')}
-        caption={<Caption headlines={headlines} />}
+        caption={
+          <Caption areaName={isNarrow ? areaNames.title : areaNames.full} headlines={headlines} />
+        }
         actions={
           <>
             <RoundButton
