@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { getDisplayNames } from '../../core/area';
 import type { Channel } from '../../core/notifications/notifier';
@@ -14,6 +15,7 @@ import {
 import { useServices } from '../../state/services';
 import { useStoredValue } from '../../state/storedValue';
 import { useToast } from '../../state/toast';
+import { spacing } from '../../theme';
 import type { IconName } from '../Icon';
 import { Notice } from '../Notice';
 import { SwitchRow } from '../Row';
@@ -73,40 +75,47 @@ export function NotificationSettings() {
     );
   }
 
+  function selectWarning() {
+    if (isGranted === false && wasRefused) {
+      return {
+        message: t('permission.denied'),
+        action: { label: t('permission.openSettings'), onPress: openSettings },
+      };
+    }
+    if (isGranted === false && isAnyOn) {
+      return {
+        message: t('permission.missing'),
+        action: { label: t('permission.allow'), onPress: () => prompt() },
+      };
+    }
+    if (sync.isError && needsPolling(preferences)) {
+      return {
+        message: t('syncFailed'),
+        action: { label: t('common:retry'), onPress: () => void sync.refetch() },
+      };
+    }
+    return null;
+  }
+
+  const warning = selectWarning();
   return (
-    <>
-      <RowGroup title={t('title')} footer={t('delayNote')}>
-        {renderSwitch('breaking')}
-        {renderSwitch('dailyBrief')}
-        {preferences.dailyBrief && (
-          <BriefTimeRow
-            briefTime={preferences.briefTime}
-            onChange={(briefTime) => updatePreferences({ briefTime })}
-          />
-        )}
-        {renderSwitch('events')}
-      </RowGroup>
-      {isGranted === false && wasRefused && (
-        <Notice
-          icon="bell"
-          message={t('permission.denied')}
-          action={{ label: t('permission.openSettings'), onPress: openSettings }}
+    <RowGroup title={t('title')} footer={t('delayNote')}>
+      {warning && (
+        <View style={styles.warning}>
+          <Notice icon="bell" {...warning} />
+        </View>
+      )}
+      {renderSwitch('breaking')}
+      {renderSwitch('dailyBrief')}
+      {preferences.dailyBrief && (
+        <BriefTimeRow
+          briefTime={preferences.briefTime}
+          onChange={(briefTime) => updatePreferences({ briefTime })}
         />
       )}
-      {isGranted === false && !wasRefused && isAnyOn && (
-        <Notice
-          icon="bell"
-          message={t('permission.missing')}
-          action={{ label: t('permission.allow'), onPress: () => prompt() }}
-        />
-      )}
-      {sync.isError && needsPolling(preferences) && (
-        <Notice
-          icon="cloudSlash"
-          message={t('syncFailed')}
-          action={{ label: t('common:retry'), onPress: () => void sync.refetch() }}
-        />
-      )}
-    </>
+      {renderSwitch('events')}
+    </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({ warning: { padding: spacing.md } });
