@@ -1,4 +1,5 @@
 // `npm run dev`: starts the stand-in service, the server and both Expo dev roots.
+import { mkdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -40,12 +41,17 @@ async function main(): Promise<void> {
   console.log('Building the server. The first build takes several minutes.');
   buildServer();
 
+  const dataDirectory = path.join(LOCAL_DIRECTORY, 'dev');
+  mkdirSync(dataDirectory, { recursive: true });
+  // The story cycle begins at the first start and continues over restarts.
+  const storyCycleEpoch = Math.floor(statSync(dataDirectory).birthtimeMs);
+
   console.log('Polling the feeds and starting the server.');
   const backend = await startBackend({
     databaseUrl,
     serverPort,
-    standIns: { port: standInPort, lanHost, storyCycleEpoch: 0 },
-    dataDirectory: path.join(LOCAL_DIRECTORY, 'dev'),
+    standIns: { port: standInPort, lanHost, storyCycleEpoch },
+    dataDirectory,
     environment,
     onLogLine: (line) => console.log(`[server] ${line}`),
   });

@@ -17,7 +17,7 @@ export interface StandInOptions {
   port: number;
   /** The real server, which `/api` proxies to. */
   serverUrl: string;
-  /** The epoch milliseconds at which the publishers' story cycle has its newest story. */
+  /** The epoch milliseconds at which the publishers' story cycle begins. */
   storyCycleEpoch: number;
   /** This machine's LAN address. When set, the service listens on every interface. */
   lanHost?: string;

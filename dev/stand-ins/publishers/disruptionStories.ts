@@ -7,7 +7,7 @@ export const disruptionStories: StoryTemplate[] = [
       titles: [
         'No water supply in {place} for six hours tomorrow as main pipeline is replaced',
         '{place} to face six-hour water cut tomorrow for pipeline work',
-        'Pipeline replacement to stop water supply in {place} tomorrow',
+        'Pipeline replacement to stop water supply in {place} for six hours tomorrow',
       ],
       summary:
         'Taps will be dry from 10 am to 4 pm. Residents have been asked to store water, and tankers will be on call.',

@@ -6,11 +6,8 @@ const DISCLAIMER = {
   hi: 'यह प्रकाशक और यह ख़बर काल्पनिक हैं। ये सिर्फ़ आसपास ऐप के डेवलपमेंट के लिए हैं।',
 };
 
-/** Article ids are positive and long, like those of real publishers, although slots can be negative. */
-export const FIRST_ARTICLE_ID = 10_000_000;
-
 function renderItem(feed: Feed, story: Story, origin: string): string {
-  const link = `${origin}${feed.path}/articles/${FIRST_ARTICLE_ID + story.slot}`;
+  const link = `${origin}${feed.path}/articles/${story.id}`;
   return `<item>
   <title><![CDATA[${story.title}]]></title>
   <link>${link}</link>

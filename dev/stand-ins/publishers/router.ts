@@ -1,7 +1,7 @@
 import { Router } from 'express';
 
 import { feeds } from './catalog';
-import { FIRST_ARTICLE_ID, renderArticle, renderRss } from './documents';
+import { renderArticle, renderRss } from './documents';
 import { findStory, listStories } from './stories';
 
 /** Serves robots.txt, every feed and its articles. Express adds ETags and answers with 304. */
@@ -15,8 +15,8 @@ export function createPublishersRouter(origin: string, cycleEpoch: number): Rout
       response.type('application/rss+xml').send(renderRss(feed, stories, origin));
     });
     router.get(`${feed.path}/articles/:id`, (request, response) => {
-      const slot = Number(request.params.id) - FIRST_ARTICLE_ID;
-      const story = Number.isSafeInteger(slot) ? findStory(feed, slot, cycleEpoch) : undefined;
+      const id = Number(request.params.id);
+      const story = Number.isSafeInteger(id) ? findStory(feed, id, cycleEpoch) : undefined;
       if (story) response.send(renderArticle(feed, story));
       else response.sendStatus(404);
     });

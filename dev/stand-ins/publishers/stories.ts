@@ -7,8 +7,8 @@ import { disruptionStories } from './disruptionStories';
 import { neighbourhoodStories } from './neighbourhoodStories';
 
 export interface Story {
-  /** Counts story intervals since the cycle epoch; it identifies the story within its feed. */
-  slot: number;
+  /** Counts story intervals since 1970, so it is unique within a feed. */
+  id: number;
   title: string;
   summary: string;
   publishedAt: Date;
@@ -23,6 +23,8 @@ const TEMPLATE_GROUPS = [disruptionStories, neighbourhoodStories, cityStories];
 /** A feed holds one cycle of 90 hours, so its last items are older than the app's limit. */
 const FEED_SLOT_COUNT = TEMPLATE_GROUPS.flat().length;
 
+const getEpochStoryId = (cycleEpoch: number) => Math.floor(cycleEpoch / STORY_INTERVAL_MS);
+
 function getCyclicItem<Item>(items: Item[], index: number): Item {
   const item = items.at(index % items.length);
   if (item === undefined) throw new Error(`index ${index} is not an integer`);
@@ -35,9 +37,10 @@ function selectNeighbourhood(city: City, position: number, round: number, langua
   return getCyclicItem(candidates, position + Math.floor(round / 4))[language];
 }
 
-/** Returns the story of `slot`, or `undefined` when the feed's publisher does not report it. */
-export function findStory(feed: Feed, slot: number, cycleEpoch: number): Story | undefined {
+/** Returns the story with `id`, or `undefined` when the feed's publisher does not report it. */
+export function findStory(feed: Feed, id: number, cycleEpoch: number): Story | undefined {
   const { city, language } = feed;
+  const slot = id - getEpochStoryId(cycleEpoch);
   // The offset makes each city start at a different template.
   const position = cities.indexOf(city) * 2 * TEMPLATE_GROUPS.length - slot;
   const round = Math.floor(position / TEMPLATE_GROUPS.length);
@@ -49,7 +52,7 @@ export function findStory(feed: Feed, slot: number, cycleEpoch: number): Story |
 
   const age = FIRST_REPORT_DELAY_MS + reportIndex * REPORT_INTERVAL_MS;
   return {
-    slot,
+    id,
     title: title
       .replace('{city}', city.name[language])
       .replace('{place}', selectNeighbourhood(city, position, round, language)),
@@ -60,8 +63,8 @@ export function findStory(feed: Feed, slot: number, cycleEpoch: number): Story |
 
 /** Lists the feed's stories at the time `now`, newest first. */
 export function listStories(feed: Feed, cycleEpoch: number, now: number): Story[] {
-  const newestSlot = Math.floor((now - cycleEpoch) / STORY_INTERVAL_MS);
+  const newestId = getEpochStoryId(cycleEpoch) + Math.floor((now - cycleEpoch) / STORY_INTERVAL_MS);
   return Array.from({ length: FEED_SLOT_COUNT }, (_, index) =>
-    findStory(feed, newestSlot - index, cycleEpoch),
+    findStory(feed, newestId - index, cycleEpoch),
   ).filter((story) => story !== undefined);
 }
