@@ -133,7 +133,7 @@ impl<'a> Evidence<'a> {
             >= MIN_DISTINCTIVE_LENGTH
             && !mention.span.clone().all(is_generic);
         let weakest_role = if is_distinctive {
-            Role::Origin
+            Role::Incidental
         } else {
             Role::Venue
         };

@@ -91,7 +91,7 @@ impl<T: Copy> Cased<T> {
 pub enum Ambiguity {
     /// The name is a common word or a personal name, unless the grammar makes it a place.
     CommonWord,
-    /// The same, except that its ordinary sense never starts a sentence.
+    /// The same, except that its other sense needs a modifier before it.
     TrailingWord,
     /// The name has another sense when one of these phrases occurs with it.
     OtherSense(PhraseIndex<()>),

@@ -119,7 +119,10 @@ fn join_neighbouring_cities(text: &TokenizedText, first: &mut Mention, second: &
 }
 
 /// Returns the spans of the states, cities and well-known neighbourhoods that `text` names.
-pub fn find_known_places(text: &TokenizedText) -> impl Iterator<Item = Range<usize>> {
+pub fn find_known_places(
+    text: &TokenizedText,
+    context: &AnalyzedText,
+) -> impl Iterator<Item = Range<usize>> {
     let is_place = |meaning| {
         matches!(
             meaning,
@@ -128,7 +131,9 @@ pub fn find_known_places(text: &TokenizedText) -> impl Iterator<Item = Range<usi
     };
     find_mentions(text)
         .into_iter()
-        .filter(move |mention| mention.meanings().any(is_place))
+        .filter(move |mention| {
+            mention.meanings().any(is_place) && !has_other_sense(text, &mention.span, context)
+        })
         .map(|mention| mention.span)
 }
 
@@ -218,7 +223,9 @@ pub fn has_other_sense(text: &TokenizedText, span: &Range<usize>, context: &Anal
     ambiguities.iter().any(|ambiguity| match ambiguity {
         Ambiguity::CommonWord => !is_marked_as_place(text, span),
         Ambiguity::TrailingWord => {
-            text.get_separator(span.start) != Separator::Stop && !is_marked_as_place(text, span)
+            let stands_alone = text.get_separator(span.start) == Separator::Stop
+                || (text.is_capitalized(span.start) && starts_phrase(text, span.start));
+            !stands_alone && !is_marked_as_place(text, span)
         }
         Ambiguity::OtherSense(phrases) => [&context.title, &context.summary]
             .into_iter()

@@ -41,8 +41,8 @@ impl Report {
         published_at: DateTime<Utc>,
     ) -> Self {
         Self {
-            title: extract_terms(&text.title, city),
-            summary: extract_terms(&text.summary, city),
+            title: extract_terms(&text.title, text, city),
+            summary: extract_terms(&text.summary, text, city),
             publisher: publisher.to_owned(),
             published_at,
         }

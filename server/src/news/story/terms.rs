@@ -5,7 +5,7 @@ use std::sync::LazyLock;
 
 use crate::news::relevance::{find_known_places, is_venue};
 use crate::places::{City, Gazetteer};
-use crate::text::{PhraseIndex, TokenizedText, normalize, parse_word_list};
+use crate::text::{AnalyzedText, PhraseIndex, TokenizedText, normalize, parse_word_list};
 
 const STORY_WORDS: &str = include_str!("../../../data/news/story-words.txt");
 
@@ -88,8 +88,8 @@ impl Term {
 }
 
 /// Returns the distinct terms of `text`, without `city` and its state, which all reports share.
-pub fn extract_terms(text: &TokenizedText, city: &City) -> Vec<Term> {
-    let mut places = find_known_places(text).peekable();
+pub fn extract_terms(text: &TokenizedText, context: &AnalyzedText, city: &City) -> Vec<Term> {
+    let mut places = find_known_places(text, context).peekable();
     let mut terms: Vec<Term> = Vec::new();
     let mut index = 0;
     while index < text.len() {

@@ -82,6 +82,14 @@ fn a_rising_toll_at_one_location_merges() {
 }
 
 #[test]
+fn a_verb_spelled_like_a_city_is_no_shared_location() {
+    assert!(!is_merged(
+        "बाबू 5 हजार रिश्वत लेते पकड़ा गया",
+        "जेई 30 हजार रिश्वत लेते पकड़ा गया"
+    ));
+}
+
+#[test]
 fn generic_titles_do_not_merge() {
     assert!(!is_merged(
         "Man killed in road accident",

@@ -53,6 +53,9 @@ static CUES: LazyLock<PhraseIndex<Cue>> = LazyLock::new(|| {
         let cue = parse_cue(key).unwrap_or_else(|| panic!("unknown class in topics.txt: {key}"));
         for phrase in phrases {
             index.insert(phrase, cue);
+            if phrase.is_ascii() && matches!(cue, Cue::Disruption(_) | Cue::Subject(_)) {
+                index.insert(&format!("{phrase}s"), cue);
+            }
         }
     }
     index

@@ -30,6 +30,11 @@ fn a_subject_with_a_problem_is_a_disruption() {
 }
 
 #[test]
+fn a_subject_may_be_plural() {
+    assert_eq!(classify_title("Flyovers to be shut"), Some(Topic::Traffic));
+}
+
+#[test]
 fn a_subject_alone_is_no_disruption() {
     assert_eq!(classify_title("Flyover to be painted"), None);
 }

@@ -89,6 +89,11 @@ fn a_road_named_after_a_city_is_not_that_city() {
 }
 
 #[test]
+fn a_police_station_named_like_a_city_is_not_that_city() {
+    assert_eq!(find_in_city_feed("Agra", "मथुरा थाने में शिकायत"), ["Agra"]);
+}
+
+#[test]
 fn listed_cities_share_a_venue_marker() {
     assert_eq!(
         find_in_national_feed("Rain in Agra and Mathura"),
