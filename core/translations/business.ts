@@ -106,6 +106,7 @@ export const business = defineTranslations({
       },
       accept: 'Accept and send',
     },
+    checkFields: 'Please check: {{fields}}',
     fieldErrors: {
       required: 'This is required.',
       too_short: 'Use at least {{min}} characters.',
@@ -118,7 +119,6 @@ export const business = defineTranslations({
       out_of_range: 'Choose a start date within a year from today.',
     },
     requestErrors: {
-      validation_failed: 'Please fix the fields marked in red.',
       invalid_image: 'That file isn’t a photo that we can use.',
       image_too_large: 'That photo is too large.',
       image_limit_reached: 'Too many photo uploads today. Try tomorrow, or remove the photo.',
@@ -232,6 +232,7 @@ export const business = defineTranslations({
       },
       accept: 'मंज़ूर है, भेजें',
     },
+    checkFields: 'इन्हें ठीक करें: {{fields}}',
     fieldErrors: {
       required: 'यह भरना ज़रूरी है।',
       too_short: 'कम से कम {{min}} अक्षर लिखें।',
@@ -244,7 +245,6 @@ export const business = defineTranslations({
       out_of_range: 'पहला दिन आज से एक साल के अंदर चुनें।',
     },
     requestErrors: {
-      validation_failed: 'लाल निशान वाली जानकारी ठीक करें।',
       invalid_image: 'यह फ़ाइल फ़ोटो की तरह नहीं खुल रही।',
       image_too_large: 'यह फ़ोटो बहुत बड़ी है।',
       image_limit_reached: 'आज बहुत फ़ोटो अपलोड हो चुकीं। कल कोशिश करें या फ़ोटो हटा दें।',

@@ -12,7 +12,6 @@ const REQUEST_ERROR_CODES = [
   'not_found',
   'post_limit_reached',
   'stale_revision',
-  'validation_failed',
 ] as const;
 
 const FIELD_ERROR_CODES = [

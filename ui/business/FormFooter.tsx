@@ -9,18 +9,24 @@ import { OfflineNotice } from './OfflineNotice';
 
 interface FormFooterProps {
   label: string;
+  /** The label of each field by its name, in the order of the form. */
+  fieldLabels: Record<string, string>;
   /** Why the last request failed. */
   error?: string;
   loading: boolean;
   disabled?: boolean;
 }
 
-/** The enclosing Formik form's submit button. It also points to field errors that are scrolled out of view. */
-export function FormFooter({ error, disabled, ...button }: FormFooterProps) {
+/** The enclosing Formik form's submit button. It names the invalid fields, which may be out of view. */
+export function FormFooter({ fieldLabels, error, disabled, ...button }: FormFooterProps) {
   const { t } = useTranslation('business');
-  const { submitCount, isValid, handleSubmit } = useFormikContext();
+  const { submitCount, errors, handleSubmit } = useFormikContext();
   const isOffline = useIsOffline();
-  const message = submitCount > 0 && !isValid ? t('requestErrors.validation_failed') : error;
+  const invalidLabels = Object.entries(fieldLabels)
+    .filter(([name]) => name in errors)
+    .map(([, label]) => label);
+  const hasInvalidFields = submitCount > 0 && invalidLabels.length > 0;
+  const message = hasInvalidFields ? t('checkFields', { fields: invalidLabels.join(', ') }) : error;
   return (
     <>
       <OfflineNotice />

@@ -25,6 +25,8 @@ import { PostingRulesSheet } from './PostingRulesSheet';
 import { UploadProgress } from './UploadProgress';
 import { useReturnToBusiness } from './useReturnToBusiness';
 
+const VALIDATED_FIELDS = ['title', 'description', 'startDate', 'endDate', 'address'] as const;
+
 interface PostFormProps {
   business: Business;
   /** Absent for a new post. */
@@ -82,6 +84,7 @@ export function PostForm({ business, post, baseValues, onStartOver }: PostFormPr
       {uploadProgress !== null && <UploadProgress progress={uploadProgress} />}
       <FormFooter
         label={t('post.submit')}
+        fieldLabels={Object.fromEntries(VALIDATED_FIELDS.map((name) => [name, t(`post.${name}`)]))}
         loading={mutation.isPending}
         disabled={isPublished && !draft.exists}
         error={

@@ -27,7 +27,7 @@ import { LocationField } from './LocationField';
 import { useReturnToBusiness } from './useReturnToBusiness';
 
 function ProfileForm({ business, posts }: MyBusiness) {
-  const { t } = useTranslation(['business', 'common']);
+  const { t } = useTranslation(['business', 'posts', 'common']);
   const getErrorMessage = usePostErrorMessage();
   const { translateErrors, translateRefusal } = useFieldErrorMessages(PROFILE_LIMITS);
   const saving = useSaveBusiness();
@@ -63,6 +63,12 @@ function ProfileForm({ business, posts }: MyBusiness) {
         footer={
           <FormFooter
             label={t('common:save')}
+            fieldLabels={{
+              name: t('profile.name'),
+              category: t('posts:category'),
+              phone: t('profile.phone'),
+              location: t('profile.location'),
+            }}
             loading={saving.isPending}
             error={saving.isError ? getErrorMessage(saving.error) : undefined}
           />

@@ -59,7 +59,7 @@ function PostContent({ post }: Pick<ReviewItem, 'post'>) {
       />
       <Touchable
         aria-label={t('openPost', { address: post.address })}
-        hitSlop={spacing.lg}
+        style={styles.addressLink}
         onPress={() => router.push(`/posts/${post.id}`)}
       >
         <IconLabel icon="mapPin" text={post.address} color="accent" />
@@ -147,6 +147,8 @@ export function ReviewCard(props: ReviewCardProps) {
 const styles = StyleSheet.create({
   body: { gap: spacing.cardGap, padding: spacing.lg },
   content: { gap: 6 },
+  // The padding makes a full touch target without moving the text.
+  addressLink: { paddingVertical: spacing.lg, marginVertical: -spacing.lg },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginBottom: 2 },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { flex: 1, paddingHorizontal: spacing.sm },

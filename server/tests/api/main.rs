@@ -1,6 +1,7 @@
 //! Tests of the real router on PostgreSQL. They are one binary, so the crate is linked once.
 
 mod accounts;
+mod authorization;
 mod brief;
 mod contacts;
 mod deletion;
