@@ -15,7 +15,7 @@ import { FormTextField, TextField } from '../../ui/TextField';
 
 jest.mock(
   'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.useFakeTimers();
 
