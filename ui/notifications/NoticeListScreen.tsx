@@ -2,8 +2,10 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CityNotice } from '../../core/notifications/notices';
+import type { Schemas } from '../../core/api/types';
+import { getDisplayNames } from '../../core/area';
 import { useErrorMessage } from '../../state/errorMessage';
+import { useLanguage } from '../../state/language';
 import { useIsOffline } from '../../state/network';
 import { useWithdrawNotice } from '../../state/notifications/notices';
 import { useApiQuery } from '../../state/queries';
@@ -48,27 +50,31 @@ function WithdrawDialog({ noticeId, onClose }: { noticeId: string; onClose: () =
 export function NoticeListScreen() {
   const { t } = useTranslation('notices');
   const router = useRouter();
+  const language = useLanguage();
   const isOffline = useIsOffline();
   const query = useApiQuery('list_active_notices', {}, { staleTime: 0 });
   const [withdrawingId, setWithdrawingId] = useState<string | null>(null);
 
-  const renderNotice = (notice: CityNotice) => (
-    <NoticeCard
-      key={notice.id}
-      notice={notice}
-      title={`${notice.city}, ${notice.state}`}
-      texts={[notice.textEn, notice.textHi].filter((text) => text !== null)}
-      action={
-        <Button
-          compact
-          variant="outlined"
-          label={t('withdraw.label')}
-          disabled={isOffline}
-          onPress={() => setWithdrawingId(notice.id)}
-        />
-      }
-    />
-  );
+  function renderNotice({ notice, ...hindiNames }: Schemas['ManagedNotice']) {
+    const { city, state } = getDisplayNames({ ...notice, ...hindiNames, label: '' }, language);
+    return (
+      <NoticeCard
+        key={notice.id}
+        notice={notice}
+        title={`${city}, ${state}`}
+        texts={[notice.textEn, notice.textHi].filter((text) => text !== null)}
+        action={
+          <Button
+            compact
+            variant="outlined"
+            label={t('withdraw.label')}
+            disabled={isOffline}
+            onPress={() => setWithdrawingId(notice.id)}
+          />
+        }
+      />
+    );
+  }
 
   return (
     <Screen

@@ -15,7 +15,7 @@ use super::outbox::lock_outbox;
 use crate::accounts::{CurrentAccount, Moderator};
 use crate::error::{ApiError, ApiResult, FieldErrorCode};
 use crate::extract::{Json, Path, Query};
-use crate::places::{City, require_city};
+use crate::places::{City, Gazetteer, require_city};
 use crate::state::AppState;
 use crate::validation::Validator;
 
@@ -43,6 +43,28 @@ struct Notice {
     text_hi: Option<String>,
     created_at: DateTime<Utc>,
     expires_at: DateTime<Utc>,
+}
+
+/// A notice in the list of all cities.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct ManagedNotice {
+    notice: Notice,
+    #[schema(required)]
+    city_hi: Option<&'static str>,
+    #[schema(required)]
+    state_hi: Option<&'static str>,
+}
+
+impl From<Notice> for ManagedNotice {
+    fn from(notice: Notice) -> Self {
+        let city = Gazetteer::get().resolve_city(&notice.city, Some(&notice.state));
+        Self {
+            notice,
+            city_hi: city.map(|city| city.name_hi),
+            state_hi: city.map(|city| city.state_hi),
+        }
+    }
 }
 
 /// At least one of the two texts is required, of 10 to 240 code points.
@@ -80,14 +102,15 @@ async fn list_city_notices(
 /// Lists the active notices of all cities, newest first.
 #[utoipa::path(get, path = "/moderation/notices", tag = "notifications",
     responses(
-        (status = OK, description = "The notices", body = [Notice]),
+        (status = OK, description = "The notices", body = [ManagedNotice]),
         (status = FORBIDDEN, description = "The account is not a moderator"),
     ))]
 async fn list_active_notices(
     State(state): State<AppState>,
     _: Moderator,
-) -> ApiResult<Json<Vec<Notice>>> {
-    Ok(Json(load_active_notices(&state, None).await?))
+) -> ApiResult<Json<Vec<ManagedNotice>>> {
+    let notices = load_active_notices(&state, None).await?;
+    Ok(Json(notices.into_iter().map(Into::into).collect()))
 }
 
 /// Publishes a notice and queues its notification. A repeated `id` changes nothing.
