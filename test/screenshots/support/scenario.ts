@@ -25,7 +25,12 @@ function scaleText(scale: number) {
 /** Runs in the page. Resolves once fonts and images are drawn and layout callbacks have run. */
 async function waitUntilPainted() {
   await document.fonts.ready;
-  await Promise.allSettled([...document.images].map((image) => image.decode()));
+  // A lazy image outside the viewport never loads, so decoding it would never settle.
+  const visibleImages = [...document.images].filter((image) => {
+    const { top, bottom, left, right } = image.getBoundingClientRect();
+    return bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
+  });
+  await Promise.allSettled(visibleImages.map((image) => image.decode()));
   for (let frameIndex = 0; frameIndex < 3; frameIndex += 1)
     await new Promise(requestAnimationFrame);
 }
