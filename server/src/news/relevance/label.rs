@@ -99,7 +99,8 @@ impl Name {
         let length = count_required_letters(&self.spelling);
         let is_same_script = candidate.is_devanagari == self.is_devanagari;
         if length < MIN_RESPELLED_LENGTH && (is_same_script || self.has_known_transliteration) {
-            return is_same_script && candidate.spelling == self.spelling;
+            return is_same_script
+                && remove_repeats(candidate.spelling) == remove_repeats(&self.spelling);
         }
         if length < MIN_DISTINCTIVE_LENGTH && !candidate.has_place_role {
             return false;
@@ -222,6 +223,13 @@ impl Label {
                 .zip(&other.names)
                 .all(|(left, right)| left.is_same_name(right))
     }
+}
+
+/// Joined words can repeat a letter that one word would not: "K.K. Nagar", "KK Nagar".
+fn remove_repeats(spelling: &str) -> Vec<u8> {
+    let mut letters = spelling.as_bytes().to_vec();
+    letters.dedup_by(|next, previous| next == previous && !next.is_ascii_digit());
+    letters
 }
 
 fn is_city_name(joined_words: &str, city: &City) -> bool {

@@ -225,7 +225,9 @@ pub fn has_other_sense(text: &TokenizedText, span: &Range<usize>, context: &Anal
         Ambiguity::TrailingWord => {
             let stands_alone = text.get_separator(span.start) == Separator::Stop
                 || (text.is_capitalized(span.start) && starts_phrase(text, span.start));
-            !stands_alone && !is_marked_as_place(text, span)
+            let starts_longer_name =
+                text.get_separator(span.end) == Separator::Space && text.is_capitalized(span.end);
+            (!stands_alone || starts_longer_name) && !is_marked_as_place(text, span)
         }
         Ambiguity::OtherSense(phrases) => [&context.title, &context.summary]
             .into_iter()

@@ -136,6 +136,11 @@ fn a_name_after_a_personal_title_is_not_a_city() {
 }
 
 #[test]
+fn a_first_name_is_not_a_city() {
+    assert_eq!(find_in_national_feed("Sagar Mehta wins award"), NO_CITY);
+}
+
+#[test]
 fn a_team_is_not_its_city() {
     assert_eq!(
         find_in_city_feed("Mumbai", "Mumbai Indians name a captain"),

@@ -37,6 +37,11 @@ fn initials_match_their_hindi_spelling() {
 }
 
 #[test]
+fn repeated_initials_match_with_or_without_dots() {
+    assert!(is_match("KK Nagar", "Fair in K.K. Nagar"));
+}
+
+#[test]
 fn a_full_name_matches_its_initials() {
     assert!(is_match("Subhash Chandra Road", "Fair on SC Road"));
 }
