@@ -16,11 +16,13 @@ import {
 } from '../stand-ins/service';
 import type { TestLogin } from '../testLogins';
 import type { Environment } from './environment';
-import { runServerCommand, startServer } from './server';
+import { runServerCommand, startServer, type BuildProfile } from './server';
 
 export interface BackendOptions {
   databaseUrl: string;
   serverPort: number;
+  /** The build of the server to run; `debug` when absent. */
+  profile?: BuildProfile;
   standIns: Omit<StandInOptions, 'serverUrl'>;
   /** Receives the feed catalog and uploaded images. */
   dataDirectory: string;
@@ -36,6 +38,7 @@ export type Account = TestLogin & OperationResult<'create_session'> & { api: Api
 /** The real server, configured against the stand-in service. */
 export interface Backend {
   databaseUrl: string;
+  serverPid: number;
   standIns: StandInService;
   /** Signs in through the real API, which creates the account on first use. */
   signIn(login: TestLogin): Promise<Account>;
@@ -76,10 +79,10 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const standIns = await startStandInService({ ...options.standIns, serverUrl });
   const environment = await prepareEnvironment(options, standIns.loopbackUrl);
   const runCommand = (...commandArguments: string[]) =>
-    runServerCommand(commandArguments, environment);
+    runServerCommand(commandArguments, environment, options.profile);
 
   await runCommand('poll-feeds');
-  const stopServer = await startServer(serverUrl, environment, options.onLogLine);
+  const server = await startServer(serverUrl, environment, options.onLogLine, options.profile);
 
   const createApi = (token: string | null) => new ApiClient({ http, baseUrl: serverUrl, token });
 
@@ -92,6 +95,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 
   return {
     databaseUrl: options.databaseUrl,
+    serverPid: server.pid,
     standIns,
     signIn,
     async signInAsModerator(login) {
@@ -101,7 +105,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     runCommand,
     async stop() {
       await standIns.stop();
-      await stopServer();
+      await server.stop();
     },
   };
 }

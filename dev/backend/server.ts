@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { execFile, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
@@ -10,10 +11,19 @@ import { SERVER_DIRECTORY } from './paths';
 import { SetupError } from './setupError';
 
 const TARGET_DIRECTORY = path.resolve(SERVER_DIRECTORY, process.env.CARGO_TARGET_DIR ?? 'target');
-const SERVER_BINARY = path.join(TARGET_DIRECTORY, 'debug', 'aaspaas-server');
 
 const START_TIMEOUT_MS = 120_000;
 const HEALTH_POLL_INTERVAL_MS = 100;
+
+export type BuildProfile = 'debug' | 'release';
+
+export interface ServerProcess {
+  pid: number;
+  stop(): Promise<void>;
+}
+
+const getBinaryPath = (profile: BuildProfile) =>
+  path.join(TARGET_DIRECTORY, profile, 'aaspaas-server');
 
 /** Runs cargo in server/. Queries are checked against `.sqlx/`, so no database is needed. */
 export function runCargo(cargoArguments: string[], environment: Environment = {}): void {
@@ -30,17 +40,19 @@ export function runCargo(cargoArguments: string[], environment: Environment = {}
   if (status !== 0) throw new SetupError(`cargo ${cargoArguments.join(' ')} failed; see above.`);
 }
 
-export function buildServer(): void {
-  runCargo(['build', '--locked', '--bin', 'aaspaas-server']);
+export function buildServer(profile: BuildProfile = 'debug'): void {
+  const profileArguments = profile === 'release' ? ['--release'] : [];
+  runCargo(['build', '--locked', '--bin', 'aaspaas-server', ...profileArguments]);
 }
 
 /** Runs a subcommand of the built server and resolves to its standard output. */
 export async function runServerCommand(
   commandArguments: string[],
   environment: Environment,
+  profile: BuildProfile = 'debug',
 ): Promise<string> {
   const env = { ...process.env, ...environment };
-  return (await promisify(execFile)(SERVER_BINARY, commandArguments, { env })).stdout;
+  return (await promisify(execFile)(getBinaryPath(profile), commandArguments, { env })).stdout;
 }
 
 function isHealthy(serverUrl: string): Promise<boolean> {
@@ -50,14 +62,17 @@ function isHealthy(serverUrl: string): Promise<boolean> {
   );
 }
 
-/** Starts `serve`, waits until `serverUrl` is healthy, and returns a function that stops it. */
+/** Starts `serve` and waits until `serverUrl` is healthy. */
 export async function startServer(
   serverUrl: string,
   environment: Environment,
   onLogLine: (line: string) => void,
-): Promise<() => Promise<void>> {
-  const child = spawn(SERVER_BINARY, ['serve'], { env: { ...process.env, ...environment } });
+  profile: BuildProfile = 'debug',
+): Promise<ServerProcess> {
+  const env = { ...process.env, ...environment };
+  const child = spawn(getBinaryPath(profile), ['serve'], { env });
   await once(child, 'spawn');
+  assert(child.pid !== undefined, 'A spawned process has a pid');
   const closed = once(child, 'close');
   process.once('exit', () => child.kill());
   for (const input of [child.stdout, child.stderr])
@@ -72,8 +87,11 @@ export async function startServer(
     await setTimeout(HEALTH_POLL_INTERVAL_MS);
   }
 
-  return async () => {
-    child.kill();
-    await closed;
+  return {
+    pid: child.pid,
+    async stop() {
+      child.kill();
+      await closed;
+    },
   };
 }
