@@ -7,6 +7,7 @@ import { defineDirectoryValue } from '../../core/emergency/directory';
 import { MINUTE_MS } from '../../core/time';
 import { buildEntry, createContactHandlers, papa } from '../support/emergency';
 import { respondWith, respondWithProblem } from '../support/fakeHttp';
+import { FakeNotifier } from '../support/fakeNotifications';
 import { gomtiNagar } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
 
@@ -63,6 +64,30 @@ describe('national numbers', () => {
     await user.press(getButton(`Call ${phone}, ${label}`));
 
     expect(Linking.openURL).toHaveBeenCalledWith(`tel:${phone}`);
+  });
+
+  test('112 is reachable from the first Area Setup', async () => {
+    const { user } = await renderApp('/', { area: null });
+
+    await user.press(getButton('Emergency numbers'));
+    await user.press(getButton('Call 112, Any emergency'));
+
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:112');
+  });
+
+  test('112 is dialled from the crash screen', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const notifier = new FakeNotifier();
+    notifier.subscribeToTaps = () => {
+      throw new Error('The native module is unavailable');
+    };
+    const { user } = await renderApp('/', { services: { notifier } });
+    await screen.findByText('Something went wrong');
+    consoleError.mockRestore();
+
+    await user.press(getButton('Call 112, Any emergency'));
+
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:112');
   });
 
   test('a device without a dialler is told the number', async () => {

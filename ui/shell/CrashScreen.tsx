@@ -1,6 +1,8 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { ToastProvider } from '../../state/toast';
+import { EmergencyHero, PinnedNumbers } from '../emergency/NationalNumbers';
 import { Screen } from '../Screen';
 import { ErrorCard } from '../StateCard';
 import { TopBar } from '../TopBar';
@@ -17,16 +19,23 @@ function CrashMessage({ onRetry }: { onRetry: () => void }) {
         message={t('crash.message')}
         onRetry={onRetry}
       />
+      <EmergencyHero />
+      <PinnedNumbers />
     </Screen>
   );
 }
 
-/** Replaces the root layout after a render error, so it brings its own providers. */
+/**
+ * Replaces the root layout after a render error, so it brings its own providers. It shows the
+ * national numbers, because an error that recurs on retry makes the Emergency tab unreachable.
+ */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   return (
     <PresentationProviders>
       <SystemChrome />
-      <CrashMessage onRetry={() => void retry()} />
+      <ToastProvider>
+        <CrashMessage onRetry={() => void retry()} />
+      </ToastProvider>
     </PresentationProviders>
   );
 }
