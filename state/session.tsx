@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { userValue, type User } from '../core/account';
@@ -18,6 +19,12 @@ export interface Session {
 
 const SessionContext = createContext<Session | null>(null);
 
+function clearImageCache(): void {
+  Image.clearDiskCache().catch((error: unknown) =>
+    console.warn('The image cache was not cleared', error),
+  );
+}
+
 /** Renders `children` once the stored session has been read. */
 export function SessionProvider({ children }: { children: ReactNode }) {
   const services = useServices();
@@ -31,6 +38,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
         onChange: setApi,
         onEnd(reason) {
           queryClient.clear();
+          if (reason !== 'expired') clearImageCache();
           if (reason !== 'signedOut') showToast(i18n.t(`session:ended.${reason}`));
         },
       }),

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { currentAreaValue } from '../../core/area';
@@ -46,6 +47,17 @@ test('deletion is disabled offline', async () => {
   typeConfirmation('DELETE');
 
   await waitFor(() => expect(getDeleteButton()).toBeDisabled());
+});
+
+test('deletion clears the cached images', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+  const handlers = { delete_me: { deletionRequestedAt: new Date().toISOString() } };
+  const { user } = await renderApp('/delete-account', { handlers });
+  typeConfirmation('DELETE');
+
+  await user.press(getDeleteButton());
+
+  await waitFor(() => expect(clearDiskCache).toHaveBeenCalled());
 });
 
 test('a failed deletion is shown and keeps the area', async () => {
