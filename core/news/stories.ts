@@ -25,6 +25,13 @@ export interface ReaderPreferences {
   mutedWords: readonly string[];
 }
 
+/** Returns a predicate for a headline from a hidden source or with a muted word. */
+export function createHiddenHeadlineMatcher({ hiddenSources, mutedWords }: ReaderPreferences) {
+  const isMuted = createWordMatcher(mutedWords);
+  return ({ title, sourceName }: Pick<Headline, 'title' | 'sourceName'>) =>
+    hiddenSources.includes(sourceName) || isMuted(title);
+}
+
 export type StoryFilter = 'all' | Headline['scope'] | 'updates';
 
 function compareNewestFirst(first: Headline, second: Headline): number {

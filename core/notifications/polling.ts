@@ -4,6 +4,7 @@ import { ApiClient } from '../api/client';
 import { buildAreaList, currentAreaValue, primaryAreaIdValue, savedAreasValue } from '../area';
 import { createId } from '../id';
 import type { Language } from '../language';
+import { hiddenSourcesValue, mutedWordsValue } from '../news/preferences';
 import { languageValue } from '../preferences';
 import type { Services } from '../services';
 import { defineStoredValue, type DeviceStorage } from '../storage';
@@ -24,33 +25,38 @@ export const installationValue = defineStoredValue<Installation | null>(
   null,
 );
 
-export async function registerInstallation(
+async function registerInstallation(
   storage: DeviceStorage,
   gateway: PushGateway,
-  city: CityTopic,
+  { city, state }: CityTopic,
 ): Promise<void> {
   const stored = storage.read(installationValue);
   const installation = stored ?? { pushToken: createId(), cursor: 0 };
   if (stored === null) await storage.write(installationValue, installation);
-  await gateway.register(installation.pushToken, city);
+  await gateway.register(installation.pushToken, { city, state });
 }
 
-/** Shows the notifications that were queued since the last poll, each at most once. */
+/**
+ * Shows the notifications that were queued since the last poll, each at most once. It registers
+ * first, because the primary area's city may have changed while the phone was offline.
+ */
 export async function pollNotifications(
-  { storage, notifier }: Services,
+  { storage, notifier, createPushGateway }: Services,
   api: ApiClient,
   language: Language,
 ): Promise<void> {
   const { preferences } = storage.read(preferencesValue);
-  const installation = storage.read(installationValue);
   const { primary: area } = buildAreaList(
     storage.read(currentAreaValue),
     storage.read(savedAreasValue),
     storage.read(primaryAreaIdValue),
   );
-  if (installation === null || area === null || !needsPolling(preferences)) return;
+  if (area === null || !needsPolling(preferences)) return;
+  await registerInstallation(storage, createPushGateway(api), area);
   if (!(await notifier.hasPermission())) return;
 
+  const installation = storage.read(installationValue);
+  if (installation === null) return;
   const batch = await api.call('list_notifications', {
     query: { cursor: installation.cursor, language },
   });
@@ -60,7 +66,12 @@ export async function pollNotifications(
   await storage.write(installationValue, { ...installation, cursor: batch.cursor });
 
   const t = createI18n(language).getFixedT(language, 'notifications');
-  const notifications = selectNotifications(batch, { area, preferences, language, t }, Date.now());
+  const readerPreferences = {
+    hiddenSources: storage.read(hiddenSourcesValue),
+    mutedWords: storage.read(mutedWordsValue),
+  };
+  const recipient = { area, preferences, readerPreferences, language, t };
+  const notifications = selectNotifications(batch, recipient, Date.now());
   // The tray puts the last one on top.
   for (const notification of notifications.reverse()) await notifier.show(notification);
 }

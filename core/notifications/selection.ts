@@ -5,6 +5,7 @@ import { getDisplayNames, type Area } from '../area';
 import { formatDistance } from '../formatDistance';
 import { getDistanceKm } from '../geo';
 import type { Language } from '../language';
+import { createHiddenHeadlineMatcher, type ReaderPreferences } from '../news/stories';
 import { toEpochMs } from '../time';
 import type { LocalNotification } from './notifier';
 import type { NotificationPreferences } from './preferences';
@@ -17,6 +18,7 @@ type Batch = Schemas['NotificationBatch'];
 export interface Recipient {
   area: Area;
   preferences: NotificationPreferences;
+  readerPreferences: ReaderPreferences;
   language: Language;
   t: TFunction<'notifications'>;
 }
@@ -30,10 +32,12 @@ export function selectUnexpired<Item extends { expiresAt: string }>(
 
 function buildBreakingNotifications(
   { notices, stories }: Batch,
-  { area, language, t }: Recipient,
+  { area, readerPreferences, language, t }: Recipient,
   now: number,
 ): LocalNotification[] {
   const { city } = getDisplayNames(area, language);
+  const isHidden = createHiddenHeadlineMatcher(readerPreferences);
+  const visibleStories = stories.filter((story) => !isHidden(story));
   return [
     ...selectUnexpired(notices, now).map<LocalNotification>(({ text }) => ({
       channel: 'breaking',
@@ -41,7 +45,7 @@ function buildBreakingNotifications(
       body: text,
       target: { screen: 'home' },
     })),
-    ...selectUnexpired(stories, now).map<LocalNotification>(
+    ...selectUnexpired(visibleStories, now).map<LocalNotification>(
       ({ title, sourceName, headlineId, link }) => ({
         channel: 'breaking',
         title: t('titles.story', { city }),

@@ -10,8 +10,12 @@ import {
   mutedWordsValue,
   otherLanguageAreaIdsValue,
 } from '../../core/news/preferences';
-import { buildStories, type Headline, type Story } from '../../core/news/stories';
-import { createWordMatcher } from '../../core/news/textMatching';
+import {
+  buildStories,
+  createHiddenHeadlineMatcher,
+  type Headline,
+  type Story,
+} from '../../core/news/stories';
 import { MINUTE_MS } from '../../core/time';
 import { useArea } from '../area';
 import { useLanguage } from '../language';
@@ -67,9 +71,8 @@ function useRefreshOnFocus(): void {
 /** Returns a test of whether the reader has hidden a headline's source or muted one of its words. */
 export function useIsHeadlineHidden() {
   const hiddenSources = useStoredValue(hiddenSourcesValue);
-  const isMuted = createWordMatcher(useStoredValue(mutedWordsValue));
-  return ({ title, sourceName }: Pick<Headline, 'title' | 'sourceName'>) =>
-    hiddenSources.includes(sourceName) || isMuted(title);
+  const mutedWords = useStoredValue(mutedWordsValue);
+  return createHiddenHeadlineMatcher({ hiddenSources, mutedWords });
 }
 
 /** The stories of `list` that the reader's preferences leave. */

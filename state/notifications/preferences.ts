@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { pollNotifications, registerInstallation } from '../../core/notifications/polling';
+import { pollNotifications } from '../../core/notifications/polling';
 import {
   needsPolling,
   preferencesValue,
@@ -38,11 +38,10 @@ export function useNotificationSync() {
     refetchInterval: (isUnsent || needsPolling(preferences)) && FOREGROUND_POLL_INTERVAL_MS,
     queryFn: async ({ signal }) => {
       const { storage } = services;
-      await syncPreferences(storage, api, signal);
-      if (!signal.aborted && needsPolling(storage.read(preferencesValue).preferences)) {
-        await registerInstallation(storage, services.createPushGateway(api), { city, state });
-        await pollNotifications(services, api, language);
-      }
+      do {
+        await syncPreferences(storage, api, signal);
+        if (!signal.aborted) await pollNotifications(services, api, language);
+      } while (!signal.aborted && storage.read(preferencesValue).isUnsent);
       return null;
     },
   });
@@ -59,7 +58,7 @@ export function useUpdateNotificationPreferences(): (
       preferences: { ...preferences, ...change },
       isUnsent: true,
     }));
-    // Invalidation alone would join a first sync that is still in flight, without this change.
-    void queryClient.resetQueries({ queryKey: SYNC_QUERY_KEY });
+    // A running sync picks up this change. A cancelled request could still reach the server last.
+    void queryClient.invalidateQueries({ queryKey: SYNC_QUERY_KEY }, { cancelRefetch: false });
   };
 }

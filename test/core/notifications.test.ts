@@ -15,6 +15,7 @@ import { createOutboxGateway } from '../../core/notifications/pushGateway';
 import { MAX_EVENT_COUNT, selectNotifications } from '../../core/notifications/selection';
 import { createI18n } from '../../core/translations';
 import { createFakeHttp, respondWithProblem } from '../support/fakeHttp';
+import { FakePushGateway } from '../support/fakeNotifications';
 import { createFakeServices, createMemoryTokenStore } from '../support/fakeServices';
 import { gomtiNagar } from '../support/fixtures';
 import {
@@ -38,11 +39,28 @@ async function createSubscriber(handlers) {
 }
 
 describe('selectNotifications', () => {
-  function select(fields, { language = 'en', preferences = allOn } = {}) {
+  const story = {
+    ...buildNoticeNotification(),
+    headlineId: '00000000000000a1',
+    title: 'Fire',
+    sourceName: 'Herald',
+    link: 'https://herald.test/fire',
+  };
+
+  function select(
+    fields,
+    { language = 'en', preferences = allOn, hiddenSources = [], mutedWords = [] } = {},
+  ) {
     const t = createI18n(language).getFixedT(language, 'notifications');
     return selectNotifications(
       buildBatch(fields),
-      { area: gomtiNagar, preferences, language, t },
+      {
+        area: gomtiNagar,
+        preferences,
+        readerPreferences: { hiddenSources, mutedWords },
+        language,
+        t,
+      },
       Date.now(),
     );
   }
@@ -54,14 +72,6 @@ describe('selectNotifications', () => {
   });
 
   test('a story opens its article', () => {
-    const story = {
-      ...buildNoticeNotification(),
-      headlineId: '00000000000000a1',
-      title: 'Fire',
-      sourceName: 'Herald',
-      link: 'https://herald.test/fire',
-    };
-
     expect(select({ stories: [story] })).toEqual([
       {
         channel: 'breaking',
@@ -70,6 +80,20 @@ describe('selectNotifications', () => {
         target: { screen: 'news', article: { id: story.headlineId, link: story.link } },
       },
     ]);
+  });
+
+  test('drops a story from a hidden source', () => {
+    expect(select({ stories: [story] }, { hiddenSources: ['Herald'] })).toEqual([]);
+  });
+
+  test('drops a story with a muted word', () => {
+    expect(select({ stories: [story] }, { mutedWords: ['fire'] })).toEqual([]);
+  });
+
+  test('keeps a notice with a muted word', () => {
+    expect(
+      select({ notices: [buildNoticeNotification()] }, { mutedWords: ['water'] }),
+    ).toHaveLength(1);
   });
 
   test('drops what has expired', () => {
@@ -117,6 +141,16 @@ describe('pollInBackground', () => {
     await pollInBackground(services, 'en');
 
     expect(getRequests().map(({ query }) => query.cursor)).toEqual([0, 7]);
+  });
+
+  test('registers a city that changed since the previous poll', async () => {
+    const { services, storage } = await createSubscriber(handlers);
+    const gateway = new FakePushGateway();
+    await storage.write(currentAreaValue, { ...gomtiNagar, city: 'Kanpur' });
+
+    await pollInBackground({ ...services, createPushGateway: () => gateway }, 'en');
+
+    expect(gateway.registrations).toMatchObject([{ token: 'push-token', city: 'Kanpur' }]);
   });
 
   test('concurrent polls show a notification once', async () => {

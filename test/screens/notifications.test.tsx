@@ -117,6 +117,23 @@ test('turning off the reminder works offline and is sent on reconnect', async ()
   await waitFor(() => expect(getServerPreferences().dailyBrief).toBe(false));
 });
 
+test('a change waits for the response to the previous change', async () => {
+  const { user, handlers, getRequests } = await renderSubscriber();
+  const listSentBodies = () => getRequests('set_notification_preferences').map(({ body }) => body);
+  let sendFirstResponse;
+  const firstResponse = new Promise((resolve) => (sendFirstResponse = resolve));
+  handlers.set_notification_preferences = ({ body }) => firstResponse.then(() => body);
+
+  await user.press(getSwitch('Breaking'));
+  await user.press(getSwitch('Events'));
+  expect(listSentBodies()).toEqual([{ ...allOn, breaking: false }]);
+  await act(async () => sendFirstResponse());
+
+  await waitFor(() =>
+    expect(listSentBodies()[1]).toEqual({ ...allOn, breaking: false, events: false }),
+  );
+});
+
 test('a failed registration is shown and can be retried', async () => {
   const { user, gateway } = await renderSettings();
   gateway.failure = new Error('The gateway is down');
@@ -158,6 +175,17 @@ test('a tapped notice opens Home in the primary area', async () => {
 
   expect(screen).toHavePathname('/');
   expect(services.storage.read(currentAreaValue)).toEqual(kothrud);
+});
+
+test.each([
+  [{ screen: 'news' }, '/news'],
+  [{ screen: 'brief' }, '/brief'],
+])('the notification %j that launches the app opens %s', async (launchTarget, expectedPath) => {
+  const notifier = Object.assign(new FakeNotifier(), { launchTarget });
+
+  await renderApp('/', { services: { notifier } });
+
+  await waitFor(() => expect(screen).toHavePathname(expectedPath));
 });
 
 test('taps return to the existing tabs from any screen', async () => {

@@ -23,6 +23,8 @@ export class FakeNotifier {
   shownNotifications = [];
   reminder = null;
   tapListener = null;
+  /** The data of the notification that launched the app. */
+  launchTarget = null;
 
   openSystemSettings = jest.fn(async () => {});
   setChannelNames = jest.fn(async () => {});
@@ -41,6 +43,7 @@ export class FakeNotifier {
 
   subscribeToTaps = (listener) => {
     this.tapListener = listener;
+    if (this.launchTarget) listener(this.launchTarget);
     return () => void (this.tapListener = null);
   };
 }
