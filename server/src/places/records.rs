@@ -32,7 +32,7 @@ pub struct City {
     pub population: u32,
     pub point: Point,
     locality_rows: &'static str,
-    localities: OnceLock<Vec<Locality>>,
+    localities: OnceLock<Box<[Locality]>>,
 }
 
 /// What a locality is, most prominent first.
@@ -71,8 +71,11 @@ pub struct Place {
 impl City {
     /// The city's localities, ordered by kind and then by name. They are parsed on first use.
     pub fn localities(&self) -> &[Locality] {
-        self.localities
-            .get_or_init(|| self.locality_rows.lines().map(parse_locality).collect())
+        self.localities.get_or_init(|| {
+            // Counting first avoids a growing vector, whose spare capacity the allocator keeps.
+            let rows: Vec<_> = self.locality_rows.lines().collect();
+            rows.into_iter().map(parse_locality).collect()
+        })
     }
 
     /// The English name, the Hindi name and the aliases.

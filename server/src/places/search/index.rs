@@ -32,7 +32,11 @@ impl SearchIndex {
 
     fn build() -> Self {
         let mut cities = Vec::new();
-        let mut places = Vec::new();
+        let name_count = Gazetteer::get()
+            .places()
+            .flat_map(|place| place.locality.names())
+            .count();
+        let mut places = Vec::with_capacity(name_count);
         let mut ranges_by_city = HashMap::new();
         for city in Gazetteer::get().cities() {
             cities.extend(build_entries(city.names(), city));
@@ -44,10 +48,9 @@ impl SearchIndex {
             }
             ranges_by_city.insert((city.name, city.state), start..places.len());
         }
-        places.shrink_to_fit();
 
         let mut sorted_by_key: Vec<_> = (0..places.len()).collect();
-        sorted_by_key.sort_by_key(|&index| &places[index].name.key);
+        sorted_by_key.sort_unstable_by_key(|&index| (&places[index].name.key, index));
         let phonetic_keys = places.iter().map(|entry| entry.name.build_phonetic_key());
         let mut sorted_by_phonetic_key: Vec<_> = phonetic_keys.map(Box::from).zip(0..).collect();
         sorted_by_phonetic_key.sort_unstable();

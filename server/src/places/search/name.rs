@@ -14,8 +14,6 @@ const SHARED_WORDS_SCORE: f64 = 0.76;
 const NUMBER_PREFIX_SCORE: f64 = 0.7;
 
 const MIN_SIMILARITY: f64 = 0.78;
-/// Replacing one consonant changes two members of the set.
-const MAX_DIFFERING_CONSONANT_COUNT: u32 = 2;
 const MIN_TYPO_LETTER_COUNT: usize = 5;
 const MIN_SHARED_LETTER_COUNT: usize = 4;
 
@@ -28,6 +26,7 @@ pub(super) struct Name {
     padded_words: Box<str>,
     /// The words without spaces, so that "Gomti Nagar" equals "Gomtinagar".
     pub key: Box<str>,
+    letter_count: usize,
     romanized: Box<str>,
     /// One bit per consonant class, to rule out unrelated names before an edit distance.
     consonant_set: u32,
@@ -45,11 +44,13 @@ impl Name {
     fn from_normalized(normalized: &str) -> Self {
         let words: Vec<_> = normalized.split(' ').map(get_canonical_word).collect();
         let spaced_words = words.join(" ");
+        let key = words.concat();
         let romanized = text::romanize(&spaced_words);
         Self {
             consonant_set: build_consonant_set(&romanized),
             padded_words: format!(" {spaced_words} ").into(),
-            key: words.concat().into(),
+            letter_count: key.chars().count(),
+            key: key.into(),
             romanized: romanized.into(),
         }
     }
@@ -81,34 +82,49 @@ impl Name {
 
     /// Matches another spelling of the whole name, its transliteration or one typo.
     pub fn score_respelling(&self, name: &Name) -> Option<f64> {
-        if !self.has_similar_consonants(name) {
+        let typo_score = self.is_typo_of(name).then_some(TYPO_SCORE);
+        let scores = self.score_sound(name).into_iter().chain(typo_score);
+        scores
+            .reduce(f64::max)
+            .filter(|_| self.has_qualifiers_of(name))
+    }
+
+    fn score_sound(&self, name: &Name) -> Option<f64> {
+        let (length, name_length) = (self.romanized.len(), name.romanized.len());
+        let has_similar_length = 3 * length.abs_diff(name_length) <= length.max(name_length) + 3;
+        let differing_consonant_count = (self.consonant_set ^ name.consonant_set).count_ones();
+        if !has_similar_length || differing_consonant_count > 1 {
             return None;
         }
         let similarity = text::measure_similarity(&self.romanized, &name.romanized);
-        let score = (similarity >= MIN_SIMILARITY)
-            .then_some(RESPELLING_SCORE - DISSIMILARITY_WEIGHT * (1.0 - similarity));
-        let typo_score = self.is_typo_of(name).then_some(TYPO_SCORE);
-        let best_score = score.into_iter().chain(typo_score).reduce(f64::max)?;
-        self.has_qualifiers_of(name).then_some(best_score)
+        (similarity >= MIN_SIMILARITY)
+            .then_some(RESPELLING_SCORE - DISSIMILARITY_WEIGHT * (1.0 - similarity))
     }
 
     /// Whether one insertion, deletion, substitution or transposition turns this query into `name`.
     pub fn is_typo_of(&self, name: &Name) -> bool {
-        self.has_similar_consonants(name)
-            && self.key.len().abs_diff(name.key.len()) <= char::MAX_LEN_UTF8
-            && self.key.chars().count() >= MIN_TYPO_LETTER_COUNT
+        if self.letter_count < MIN_TYPO_LETTER_COUNT
+            || self.letter_count.abs_diff(name.letter_count) > 1
+        {
+            return false;
+        }
+        let is_equal = |(left, right): &(char, char)| left == right;
+        let (letters, name_letters) = (|| self.key.chars(), || name.key.chars());
+        let prefix = letters().zip(name_letters()).take_while(is_equal);
+        let suffix = letters()
+            .rev()
+            .zip(name_letters().rev())
+            .take_while(is_equal);
+        // One edit leaves all but two letters at the ends, which rules out most names cheaply.
+        prefix.count() + suffix.count() + 2 >= self.letter_count.max(name.letter_count)
             && strsim::osa_distance(&self.key, &name.key) <= 1
-    }
-
-    fn has_similar_consonants(&self, name: &Name) -> bool {
-        (self.consonant_set ^ name.consonant_set).count_ones() <= MAX_DIFFERING_CONSONANT_COUNT
     }
 
     /// Whether either contains all words of the other: "Saket Block J" finds Saket.
     fn shares_words_with(&self, name: &Name) -> bool {
         let contains = |outer: &Name, inner: &Name| {
-            outer.padded_words.contains(&*inner.padded_words)
-                && inner.key.chars().count() >= MIN_SHARED_LETTER_COUNT
+            (MIN_SHARED_LETTER_COUNT..outer.letter_count).contains(&inner.letter_count)
+                && outer.padded_words.contains(&*inner.padded_words)
         };
         contains(name, self) || contains(self, name)
     }
