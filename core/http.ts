@@ -34,6 +34,7 @@ export async function sendRequest(
   http: AxiosInstance,
   config: AxiosRequestConfig & { timeout: number },
 ): Promise<AxiosResponse<unknown>> {
+  const startedAt = Date.now();
   try {
     return await http.request({ ...config, transitional: { clarifyTimeoutError: true } });
   } catch (error) {
@@ -42,6 +43,8 @@ export async function sendRequest(
     if (error.response) {
       throw new RequestError('status', message, error.response.status, error.response.data);
     }
-    throw new RequestError(error.code === 'ETIMEDOUT' ? 'timeout' : 'network', message);
+    // React Native on Android reports an elapsed `timeout` as a network error.
+    const isTimeout = error.code === 'ETIMEDOUT' || Date.now() - startedAt >= config.timeout;
+    throw new RequestError(isTimeout ? 'timeout' : 'network', message);
   }
 }

@@ -1,3 +1,5 @@
+import { AxiosError } from 'axios';
+
 import { ApiClient } from '../../core/api/client';
 import { getProblem } from '../../core/api/problem';
 import { requireHttpsUrl } from '../../core/url';
@@ -32,6 +34,23 @@ test('a refusal exposes the server’s error code', async () => {
   const error = await api.call('get_me', {}).catch((caught) => caught);
 
   expect(getProblem(error).code).toBe('rate_limited');
+});
+
+describe('a network error', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    [7999, 'network'],
+    [8000, 'timeout'],
+  ])('after %i ms of an 8000 ms timeout has the kind %s', async (elapsedMs, kind) => {
+    const { api } = createClient(() => {
+      jest.advanceTimersByTime(elapsedMs);
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+    });
+
+    await expect(api.call('get_me', {}, { timeout: 8000 })).rejects.toMatchObject({ kind });
+  });
 });
 
 test('revalidating returns the cached result on a 304', async () => {
