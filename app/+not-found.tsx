@@ -1,5 +1,7 @@
 import { Redirect } from 'expo-router';
 
+import { useStartRoute } from '../state/startRoute';
+
 export default function NotFoundRoute() {
-  return <Redirect href="/" />;
+  return <Redirect href={useStartRoute()} />;
 }

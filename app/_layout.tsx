@@ -1,8 +1,7 @@
 import { Stack } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
-import { useAreaList } from '../state/area';
-import { useUser } from '../state/session';
+import { useStartRoute } from '../state/startRoute';
 import { useIsLoaded } from '../state/startup';
 import { AppProviders } from '../ui/shell/AppProviders';
 import { useStackOptions } from '../ui/shell/stackOptions';
@@ -14,17 +13,16 @@ void preventAutoHideAsync();
 
 /** Exactly one of the three guards holds. Other routes in this directory are public. */
 function RootNavigator() {
-  const isSignedIn = useUser() !== null;
-  const hasArea = useAreaList().current !== null;
+  const startRoute = useStartRoute();
   return (
     <Stack screenOptions={useStackOptions()}>
-      <Stack.Protected guard={isSignedIn && hasArea}>
+      <Stack.Protected guard={startRoute === '/'}>
         <Stack.Screen name="(resident)" />
       </Stack.Protected>
-      <Stack.Protected guard={isSignedIn && !hasArea}>
+      <Stack.Protected guard={startRoute === '/setup'}>
         <Stack.Screen name="setup" />
       </Stack.Protected>
-      <Stack.Protected guard={!isSignedIn}>
+      <Stack.Protected guard={startRoute === '/welcome'}>
         <Stack.Screen name="welcome" />
       </Stack.Protected>
     </Stack>

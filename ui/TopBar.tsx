@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useStartRoute } from '../state/startRoute';
 import { size, spacing } from '../theme';
 import { Icon } from './Icon';
 import { RoundButton } from './RoundButton';
@@ -17,10 +18,11 @@ interface TopBarProps {
   actions?: ReactNode;
 }
 
-/** Pops the stack, or opens Home when the screen was reached by a link and has no parent. */
+/** Pops the stack, or opens the start screen when a link or a sign-out left none below this one. */
 export function useGoBack(): () => void {
   const router = useRouter();
-  return () => (router.canGoBack() ? router.back() : router.replace('/'));
+  const startRoute = useStartRoute();
+  return () => (router.canGoBack() ? router.back() : router.replace(startRoute));
 }
 
 function Caption({ children, onHero }: { children: ReactNode; onHero?: boolean }) {

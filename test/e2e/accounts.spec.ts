@@ -18,6 +18,20 @@ test(
   },
 );
 
+test('an unknown link opens Welcome while signed out', async ({ app, page }) => {
+  await app.open('/no-such-screen', { account: null });
+
+  await expect(page.getByTestId('welcome-screen')).toBeVisible();
+});
+
+test('Back from a linked public screen opens Area Setup without an area', async ({ app, page }) => {
+  await app.open('/privacy', { area: null });
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByTestId('area-setup')).toBeVisible();
+});
+
 test('a failed sign-in shows a toast and stays on Welcome', async ({ app, page, overrides, t }) => {
   overrides.add({ path: '/api/sessions', response: { status: 503 } });
   await app.open('/', { account: null });
