@@ -25,9 +25,10 @@ function requestFixWithTimeout(): Promise<LocationResult> {
 export const deviceLocation: LocationProvider = {
   async getCurrentPosition() {
     try {
+      // First, because iOS reports every permission as denied while location is switched off.
+      if (!(await Location.hasServicesEnabledAsync())) return { status: 'locationOff' };
       const { granted } = await Location.requestForegroundPermissionsAsync();
       if (!granted) return { status: 'permissionDenied' };
-      if (!(await Location.hasServicesEnabledAsync())) return { status: 'locationOff' };
       return await requestFixWithTimeout();
     } catch (error) {
       console.warn('Position request failed', error);

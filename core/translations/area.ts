@@ -11,6 +11,8 @@ export const area = defineTranslations({
     useGps: 'Use GPS',
     setManually: 'Set manually',
     openSettings: 'Open settings',
+    openSettingsFailed:
+      'Couldn’t open settings. Allow location for Aaspaas in your phone’s settings.',
     privacyNote: 'Your exact location stays on this phone.',
     locationFailures: {
       permissionDenied: 'Aaspaas isn’t allowed to use your location.',
@@ -61,6 +63,7 @@ export const area = defineTranslations({
     useGps: 'GPS से ढूँढें',
     setManually: 'ख़ुद चुनें',
     openSettings: 'सेटिंग खोलें',
+    openSettingsFailed: 'सेटिंग नहीं खुली। फ़ोन की सेटिंग में जाकर आसपास को लोकेशन की इजाज़त दें।',
     privacyNote: 'आपकी सटीक लोकेशन इसी फ़ोन में रहती है।',
     locationFailures: {
       permissionDenied: 'आसपास को आपकी लोकेशन देखने की इजाज़त नहीं है।',

@@ -19,6 +19,15 @@ test(
   },
 );
 
+test('settings that cannot be opened show a toast', async ({ app, page, t }) => {
+  await app.open('/', { area: null });
+  await getButton(page, 'Use GPS').click();
+
+  await getButton(page, t('area:openSettings')).click();
+
+  await expect(page.getByText(t('area:openSettingsFailed'))).toBeVisible();
+});
+
 test.describe('with location permission', () => {
   test.use({ permissions: ['geolocation'] });
 
