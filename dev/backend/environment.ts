@@ -3,6 +3,7 @@ import path from 'node:path';
 import { parseEnv } from 'node:util';
 
 import { ROOT_DIRECTORY } from './paths';
+import { SetupError } from './setupError';
 
 export type Environment = Record<string, string | undefined>;
 
@@ -16,5 +17,9 @@ export function loadEnvironment(): Environment {
 }
 
 export function getDatabaseUrl(): string {
-  return loadEnvironment().DATABASE_URL ?? DEFAULT_DATABASE_URL;
+  const databaseUrl = loadEnvironment().DATABASE_URL || DEFAULT_DATABASE_URL;
+  if (!URL.canParse(databaseUrl)) {
+    throw new SetupError(`DATABASE_URL must be a URL such as ${DEFAULT_DATABASE_URL}`);
+  }
+  return databaseUrl;
 }
