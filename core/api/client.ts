@@ -43,7 +43,7 @@ export function isOperationResult<Id extends OperationId>(
   return validators[operationId](value);
 }
 
-function expandPath(template: string, pathParameters: object = {}): string {
+export function expandPath(template: string, pathParameters: object = {}): string {
   return Object.entries(pathParameters).reduce(
     (path, [name, value]) => path.replace(`{${name}}`, encodeURIComponent(String(value))),
     template,

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { execFile, spawn, spawnSync } from 'node:child_process';
+import { execFile, spawn, spawnSync, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -62,26 +62,21 @@ function isHealthy(serverUrl: string): Promise<boolean> {
   );
 }
 
-/** Starts `serve` and waits until `serverUrl` is healthy. */
-export async function startServer(
+/** Waits until `child` answers `GET /health` at `serverUrl`. It is killed when this process exits. */
+export async function waitUntilHealthy(
+  child: ChildProcess,
   serverUrl: string,
-  environment: Environment,
-  onLogLine: (line: string) => void,
-  profile: BuildProfile = 'debug',
 ): Promise<ServerProcess> {
-  const env = { ...process.env, ...environment };
-  const child = spawn(getBinaryPath(profile), ['serve'], { env });
   await once(child, 'spawn');
   assert(child.pid !== undefined, 'A spawned process has a pid');
   const closed = once(child, 'close');
-  process.once('exit', () => child.kill());
-  for (const input of [child.stdout, child.stderr])
-    createInterface({ input }).on('line', onLogLine);
+  const killChild = () => child.kill();
+  process.once('exit', killChild);
 
   const deadline = Date.now() + START_TIMEOUT_MS;
   while (!(await isHealthy(serverUrl))) {
     if (child.exitCode !== null || Date.now() > deadline) {
-      child.kill();
+      killChild();
       throw new SetupError(`The server did not become healthy at ${serverUrl}; see its log.`);
     }
     await setTimeout(HEALTH_POLL_INTERVAL_MS);
@@ -90,8 +85,23 @@ export async function startServer(
   return {
     pid: child.pid,
     async stop() {
-      child.kill();
+      process.off('exit', killChild);
+      killChild();
       await closed;
     },
   };
+}
+
+/** Starts `serve` and waits until `serverUrl` is healthy. */
+export function startServer(
+  serverUrl: string,
+  environment: Environment,
+  onLogLine: (line: string) => void,
+  profile: BuildProfile = 'debug',
+): Promise<ServerProcess> {
+  const env = { ...process.env, ...environment };
+  const child = spawn(getBinaryPath(profile), ['serve'], { env });
+  for (const input of [child.stdout, child.stderr])
+    createInterface({ input }).on('line', onLogLine);
+  return waitUntilHealthy(child, serverUrl);
 }

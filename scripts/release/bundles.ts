@@ -7,12 +7,17 @@ import { runExpo } from './expo';
 const PLATFORMS = ['android', 'ios'];
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test|scripts)\//;
 
-function checkBundle(outputDirectory: string, platform: string): void {
+/** Returns the path of the bundle that was exported with a source map for `platform`. */
+export function findBundlePath(outputDirectory: string, platform: string): string {
   const directory = path.join(outputDirectory, '_expo/static/js', platform);
   const mapName = readdirSync(directory).find((name) => name.endsWith('.map'));
   assert(mapName, `${directory} has no source map`);
-  const mapPath = path.join(directory, mapName);
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(mapPath, 'utf8'));
+  return path.join(directory, path.basename(mapName, '.map'));
+}
+
+function checkBundle(outputDirectory: string, platform: string): void {
+  const bundlePath = findBundlePath(outputDirectory, platform);
+  const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
 
   assert(
     sources.includes('/device/services.ts'),
@@ -21,7 +26,7 @@ function checkBundle(outputDirectory: string, platform: string): void {
   const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
   assert.deepEqual(developmentSources, [], `The ${platform} bundle contains development code`);
 
-  const byteCount = statSync(mapPath.replace(/\.map$/, '')).size;
+  const byteCount = statSync(bundlePath).size;
   console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB, no development code`);
 }
 
