@@ -46,13 +46,8 @@ struct CachedKeySet {
     keys: JwkSet,
     fetched_at: DateTime<Utc>,
     max_age: TimeDelta,
-}
-
-impl CachedKeySet {
-    fn is_current_for(&self, key_id: &str, now: DateTime<Utc>) -> bool {
-        let age = now - self.fetched_at;
-        age < MIN_FETCH_INTERVAL || (age < self.max_age && self.keys.find(key_id).is_some())
-    }
+    /// When an unknown key id last caused a fetch, whether or not that fetch succeeded.
+    missed_at: Option<DateTime<Utc>>,
 }
 
 pub struct GoogleVerifier {
@@ -105,16 +100,20 @@ impl GoogleVerifier {
 
     async fn find_key(&self, key_id: &str, now: DateTime<Utc>) -> reqwest::Result<Option<Jwk>> {
         let mut key_set = self.key_set.lock().await;
-        if !key_set
-            .as_ref()
-            .is_some_and(|cached| cached.is_current_for(key_id, now))
+        if let Some(cached) = key_set.as_mut()
+            && now - cached.fetched_at < cached.max_age
         {
-            *key_set = Some(self.fetch_key_set(now).await?);
+            let key = cached.keys.find(key_id);
+            let is_recent = |time| now - time < MIN_FETCH_INTERVAL;
+            if key.is_some() || cached.missed_at.is_some_and(is_recent) {
+                return Ok(key.cloned());
+            }
+            cached.missed_at = Some(now);
         }
-        Ok(key_set
-            .as_ref()
-            .and_then(|cached| cached.keys.find(key_id))
-            .cloned())
+        let fetched = key_set.insert(self.fetch_key_set(now).await?);
+        let key = fetched.keys.find(key_id).cloned();
+        fetched.missed_at = key.is_none().then_some(now);
+        Ok(key)
     }
 
     async fn fetch_key_set(&self, now: DateTime<Utc>) -> reqwest::Result<CachedKeySet> {
@@ -124,11 +123,12 @@ impl GoogleVerifier {
             .send()
             .await?
             .error_for_status()?;
-        let max_age = parse_max_age(response.headers()).unwrap_or(MIN_FETCH_INTERVAL);
+        let max_age = parse_max_age(response.headers()).unwrap_or_default();
         Ok(CachedKeySet {
             keys: response.json().await?,
             fetched_at: now,
-            max_age,
+            max_age: max_age.max(MIN_FETCH_INTERVAL),
+            missed_at: None,
         })
     }
 }

@@ -87,12 +87,11 @@ async fn text_that_is_not_a_token_is_rejected(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn rotated_key_is_fetched(pool: PgPool) {
+async fn rotated_key_is_fetched_at_once(pool: PgPool) {
     let app = TestApp::start(pool).await;
     app.sign_in("asha").await;
     let rotated_key = SigningKey::generate("key-2");
     rotated_key.publish(&app.google).await;
-    app.clock.advance(TimeDelta::minutes(1));
 
     let response = app
         .send_id_token(&rotated_key.sign_token(&build_claims("asha")))
@@ -110,6 +109,21 @@ async fn unknown_key_id_causes_at_most_one_fetch_a_minute(pool: PgPool) {
         app.send_id_token(&id_token)
             .await
             .assert_problem(401, "invalid_id_token");
+    }
+
+    assert_eq!(app.google.received_requests().await.unwrap().len(), 1);
+}
+
+#[sqlx::test]
+async fn failed_fetch_for_an_unknown_key_id_is_not_repeated_at_once(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    app.sign_in("asha").await;
+    app.google.reset().await;
+    app.clock.advance(TimeDelta::minutes(1));
+    let id_token = SigningKey::generate("unpublished").sign_token(&build_claims("asha"));
+
+    for _ in 0..3 {
+        app.send_id_token(&id_token).await;
     }
 
     assert_eq!(app.google.received_requests().await.unwrap().len(), 1);
