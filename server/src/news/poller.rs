@@ -20,7 +20,11 @@ use super::schedule::{self, FeedVersion, Schedule};
 use super::store::store_headlines;
 use crate::time::Clock;
 
-#[derive(Debug, Clone, Copy)]
+/// A due feed that has waited this long for a permit is left to the next run. Runs do not overlap,
+/// so the queue of a stalled host would otherwise postpone the next poll of every other host.
+const MAX_QUEUE_TIME: TimeDelta = TimeDelta::seconds(30);
+
+#[derive(Debug, Clone, Copy, PartialEq)]
 pub enum FeedSelection {
     /// The feeds whose poll interval or backoff has elapsed.
     Due,
@@ -32,7 +36,7 @@ pub enum FeedSelection {
 pub struct PollSummary {
     pub succeeded_count: usize,
     pub failed_count: usize,
-    /// Feeds that were not selected, or that another process polled meanwhile.
+    /// Feeds that were not selected, waited too long, or that another process polled meanwhile.
     pub skipped_count: usize,
     /// Headlines that were added or revised.
     pub headline_count: u64,
@@ -83,10 +87,11 @@ impl Poller {
     /// is returned as an error.
     pub async fn poll_feeds(&self, selection: FeedSelection) -> anyhow::Result<PollSummary> {
         let schedules = schedule::load_schedules(&self.pool).await?;
-        let feeds: Vec<(&Feed, Schedule)> = (self.catalog.feeds().iter())
+        let mut feeds: Vec<(&Feed, Schedule)> = (self.catalog.feeds().iter())
             .map(|feed| (feed, schedules.get(&feed.id).copied().unwrap_or_default()))
             .collect();
         record_feed_health(&feeds);
+        feeds.sort_by_key(|(_, schedule)| schedule.next_poll_at);
 
         let polls = feeds
             .iter()
@@ -115,12 +120,16 @@ impl Poller {
             FeedSelection::Due => Some(schedule.next_poll_at),
             FeedSelection::All => schedule.retry_after_at,
         };
-        if earliest_poll_at.is_some_and(|time| time > self.clock.now()) {
+        let queued_at = self.clock.now();
+        if earliest_poll_at.is_some_and(|time| time > queued_at) {
             return Ok(PollOutcome::Skipped);
         }
         // The host's permit comes first, so that a slow host's queue holds no shared permit.
         let _host_permit = self.host_permits[&feed.url.origin()].acquire().await?;
         let _permit = self.permits.acquire().await?;
+        if selection == FeedSelection::Due && self.clock.now() - queued_at > MAX_QUEUE_TIME {
+            return Ok(PollOutcome::Skipped);
+        }
         let (clock, poll_count) = (&*self.clock, schedule.poll_count);
         let Some(version) = schedule::acquire_lease(&self.pool, clock, feed, poll_count).await?
         else {

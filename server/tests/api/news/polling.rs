@@ -4,7 +4,8 @@ use aaspaas_server::news::FeedSelection;
 use aaspaas_server::time::Clock;
 use chrono::TimeDelta;
 use sqlx::PgPool;
-use wiremock::ResponseTemplate;
+use wiremock::matchers::path;
+use wiremock::{Mock, Request, ResponseTemplate};
 
 use super::support::*;
 
@@ -137,6 +138,27 @@ async fn limits_the_concurrent_requests_to_one_host(pool: PgPool) {
     .await;
 
     assert_eq!(count_feeds(&app, "leased_until IS NOT NULL").await, 2);
+}
+
+#[sqlx::test]
+async fn leaves_the_queue_of_a_slow_host_to_the_next_run(pool: PgPool) {
+    let app =
+        NewsApp::start_with_config(pool, |config| config.feeds.feed_host_concurrency = 1).await;
+    let clock = app.clock.clone();
+    let respond_slowly = move |_: &Request| {
+        clock.advance(MINUTE);
+        build_feed(&[])
+    };
+    let slow_feed = Mock::given(path("/lucknow")).respond_with(respond_slowly);
+    slow_feed.with_priority(1).mount(&app.publisher).await;
+
+    let first_run = app.poll_feeds(FeedSelection::Due).await;
+    let second_run = app.poll_feeds(FeedSelection::Due).await;
+
+    assert_eq!(
+        [first_run.succeeded_count, second_run.succeeded_count],
+        [1, FEED_COUNT - 1]
+    );
 }
 
 #[sqlx::test]
