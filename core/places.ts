@@ -24,15 +24,6 @@ export function isLabelTooLong(label: string): boolean {
   return [...collapseWhitespace(label)].length > MAX_LABEL_LENGTH;
 }
 
-/** What is left of "Shanti Enclave, Lucknow" without the city's name; empty if it has none. */
-function extractLabel(searchText: string, city: Place): string {
-  const text = collapseWhitespace(searchText.replaceAll(',', ' '));
-  const suffix = [city.city, city.cityHi]
-    .map((name) => ` ${name.toLowerCase()}`)
-    .find((name) => text.toLowerCase().endsWith(name));
-  return suffix ? text.slice(0, -suffix.length) : '';
-}
-
 function createDraft(place: Place, source: Area['source']): AreaDraft {
   const { city, state, cityHi, stateHi, lat, lon } = place;
   const label = place.kind === 'city' ? '' : place.label;
@@ -40,10 +31,10 @@ function createDraft(place: Place, source: Area['source']): AreaDraft {
   return { label, labelHi, city, state, cityHi, stateHi, lat, lon, source };
 }
 
-/** For a city, the rest of `searchText` becomes the label: a neighbourhood the gazetteer lacks. */
-export function createManualDraft(place: Place, searchText: string): AreaDraft {
+/** For a city, the label is what the resident typed before its name. */
+export function createManualDraft(place: Place): AreaDraft {
   const draft = createDraft(place, 'manual');
-  return place.kind === 'city' ? { ...draft, label: extractLabel(searchText, place) } : draft;
+  return { ...draft, label: place.suggestedLabel ?? draft.label };
 }
 
 export function createGpsDraft(nearestPlace: Place, position: Point): AreaDraft {

@@ -86,7 +86,7 @@ export function AreaFinder({ introduction, onConfirm }: AreaFinderProps) {
       <PlaceSearch
         searchText={searchText}
         onChangeSearchText={setSearchText}
-        onSelect={(place) => setDraft(createManualDraft(place, searchText))}
+        onSelect={(place) => setDraft(createManualDraft(place))}
         missingPlaceHint={t('search.missingHint')}
         idleContent={<SearchTips />}
       />

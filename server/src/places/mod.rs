@@ -1,6 +1,7 @@
 //! The bundled gazetteer of India: cities, their localities, search and reverse geocoding.
 
 mod gazetteer;
+mod label;
 mod nearby;
 mod records;
 mod routes;

@@ -5,6 +5,7 @@ use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
+use super::label::suggest_label;
 use super::{SearchResult, nearby, search};
 use crate::accounts::CurrentAccount;
 use crate::error::{ApiError, ApiResult};
@@ -62,6 +63,10 @@ struct PlaceResponse {
     state_hi: &'static str,
     lat: f64,
     lon: f64,
+    /// For a city, the words of the query before its name: a neighbourhood that is not listed.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    suggested_label: Option<String>,
 }
 
 impl From<SearchResult> for PlaceResponse {
@@ -95,6 +100,7 @@ impl From<SearchResult> for PlaceResponse {
             state_hi: city.state_hi,
             lat: point.lat,
             lon: point.lon,
+            suggested_label: None,
         }
     }
 }
@@ -109,7 +115,22 @@ async fn search_places(
     let mut validator = Validator::default();
     let text = validator.check_text("q", &parameters.q, 2..=100);
     validator.finish()?;
-    run_lookup(move || search(&text)).await
+    run_lookup(move || {
+        let results = search(&text).into_iter();
+        results.map(|result| build_match(result, &text)).collect()
+    })
+    .await
+}
+
+fn build_match(result: SearchResult, search_text: &str) -> PlaceResponse {
+    let suggested_label = match result.locality {
+        Some(_) => None,
+        None => suggest_label(search_text, result.city),
+    };
+    PlaceResponse {
+        suggested_label,
+        ..result.into()
+    }
 }
 
 /// Lists the places that can be nearest to a point before it was rounded; the device picks one.
@@ -123,16 +144,19 @@ async fn list_nearby_places(
     validator.check_range("lat", lat, -90.0..=90.0);
     validator.check_range("lon", lon, -180.0..=180.0);
     validator.finish()?;
-    run_lookup(move || nearby::find_candidates(Point { lat, lon })).await
+    run_lookup(move || {
+        let places = nearby::find_candidates(Point { lat, lon }).into_iter();
+        places
+            .map(|place| SearchResult::from(place).into())
+            .collect()
+    })
+    .await
 }
 
 /// Runs `lookup` on a blocking thread, because it waits while the indexes are being built.
-async fn run_lookup<Item: Into<SearchResult> + Send + 'static>(
-    lookup: impl FnOnce() -> Vec<Item> + Send + 'static,
+async fn run_lookup(
+    lookup: impl FnOnce() -> Vec<PlaceResponse> + Send + 'static,
 ) -> ApiResult<Json<Vec<PlaceResponse>>> {
-    let items = tokio::task::spawn_blocking(lookup)
-        .await
-        .map_err(ApiError::internal)?;
-    let results = items.into_iter().map(Item::into);
-    Ok(Json(results.map(PlaceResponse::from).collect()))
+    let places = tokio::task::spawn_blocking(lookup).await;
+    places.map(Json).map_err(ApiError::internal)
 }

@@ -37,6 +37,13 @@ async fn search_returns_a_city_with_its_hindi_names(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn search_suggests_an_unlisted_neighbourhood_as_the_label(pool: PgPool) {
+    let places = get_places(pool, "/places?q=Zephyr+Heights+Bangalore").await;
+
+    assert_eq!(places[0]["suggestedLabel"], "Zephyr Heights");
+}
+
+#[sqlx::test]
 async fn search_rejects_an_invalid_query(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.sign_in("asha").await;
