@@ -3,7 +3,13 @@ import path from 'node:path';
 
 import { loadEnvironment } from '../../../dev/backend/environment';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell draws no browser window, so it opens a page with far less work.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Returns `CHROMIUM_PATH`, or else the first Chromium on `PATH`. */
 export function findChromium(): string {
