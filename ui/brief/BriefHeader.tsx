@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,7 +40,7 @@ function ListenButton({ brief }: { brief: Brief }) {
   );
 }
 
-export function BriefHeader({ state }: { state: BriefState }) {
+export function BriefHeader({ state, notice }: { state: BriefState; notice: ReactNode }) {
   const insets = useSafeAreaInsets();
   const areaName = useAreaNames().title;
   const now = useNow();
@@ -71,12 +72,14 @@ export function BriefHeader({ state }: { state: BriefState }) {
         caption={caption}
         actions={brief && <ListenButton key={brief.id} brief={brief} />}
       />
+      <View style={styles.notice}>{notice}</View>
     </Hero>
   );
 }
 
 const styles = StyleSheet.create({
   hero: { paddingBottom: HERO_OVERLAP + spacing.md },
+  notice: { marginTop: spacing.xs, paddingHorizontal: spacing.lg },
   caption: { gap: 2 },
   generated: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   generatedText: { flexShrink: 1 },

@@ -45,9 +45,8 @@ export function BriefScreen() {
     <>
       <HeroStatusBar />
       <Screen fullBleed testID="brief-screen">
-        <BriefHeader state={state} />
+        <BriefHeader state={state} notice={<StatusNotice state={state} />} />
         <View style={styles.body}>
-          <StatusNotice state={state} />
           <BriefBody state={state} />
         </View>
       </Screen>

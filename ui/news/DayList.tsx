@@ -58,7 +58,7 @@ export function DayList({ stories, now, scrollResetKey, emptyState, onRefresh }:
           style={[styles.row, item.isFirstOfDay && styles.first, item.isLastOfDay && styles.last]}
         >
           {!item.isFirstOfDay && <Divider />}
-          {renderStory(item.story, item.isNewest)}
+          {renderStory(item.story, item.isNewest ? 'lead' : 'standard')}
         </View>
       );
     },

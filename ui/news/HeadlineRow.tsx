@@ -24,6 +24,8 @@ interface HeadlineRowProps extends HeadlineSelection {
   now: number;
   variant: Extract<TextVariant, 'lead' | 'headline' | 'control'>;
   topic?: Topic | null;
+  /** Shown as "+2" after the source's name. */
+  otherSourceCount?: number;
   onLongPress: (selection: HeadlineSelection) => void;
 }
 
@@ -34,6 +36,7 @@ export function HeadlineRow({
   now,
   variant,
   topic,
+  otherSourceCount = 0,
   onLongPress,
 }: HeadlineRowProps) {
   const { t } = useTranslation('news');
@@ -41,14 +44,9 @@ export function HeadlineRow({
   const isRead = useIsRead(reports);
   const { title, scope, sourceName, publishedAt } = headline;
   const time = formatRelativeTime(publishedAt, now, useLanguage());
+  const sources = otherSourceCount > 0 ? `${sourceName} +${otherSourceCount}` : sourceName;
   const scopeLabel = t(`filters.${scope}`);
-  const details = [
-    topic && t(`topics.${topic}`),
-    scopeLabel,
-    sourceName,
-    time,
-    isRead && t('read'),
-  ];
+  const details = [topic && t(`topics.${topic}`), scopeLabel, sources, time, isRead && t('read')];
 
   function showActions() {
     void impactAsync(ImpactFeedbackStyle.Light);
@@ -77,7 +75,7 @@ export function HeadlineRow({
           icon={scope === 'city' ? 'buildings' : 'mapPin'}
         />
         <View style={styles.byline}>
-          <Text variant="caption" style={styles.bylineText}>{`${sourceName} · ${time}`}</Text>
+          <Text variant="caption" style={styles.bylineText}>{`${sources} · ${time}`}</Text>
           {/* Always laid out, so that reading a story cannot change the row's height. */}
           <View style={!isRead && styles.invisible}>
             <Icon name="check" size={13} color="muted" weight="bold" />

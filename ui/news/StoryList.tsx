@@ -14,7 +14,7 @@ export function StoryList({ stories, now }: { stories: Story[]; now: number }) {
       {stories.map((story, index) => (
         <Fragment key={story.id}>
           {index > 0 && <Divider />}
-          {renderStory(story)}
+          {renderStory(story, 'summary')}
         </Fragment>
       ))}
       {sheet}

@@ -9,10 +9,13 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { HeadlineRow, type HeadlineSelection } from './HeadlineRow';
 
+/** `lead` has a larger title. `summary` only counts the other sources, to stay short. */
+export type StoryLayout = 'lead' | 'standard' | 'summary';
+
 interface StoryRowProps {
   story: Story;
   now: number;
-  isProminent?: boolean;
+  layout: StoryLayout;
   isExpanded: boolean;
   onToggle: (storyId: string) => void;
   onLongPress: (selection: HeadlineSelection) => void;
@@ -52,20 +55,22 @@ function SourcesToggle({
 export const StoryRow = memo(function StoryRow({
   story,
   now,
-  isProminent,
+  layout,
   isExpanded,
   onToggle,
   onLongPress,
 }: StoryRowProps) {
   const styles = useStyles();
-  const otherReports = story.reports.slice(1);
+  const isSummary = layout === 'summary';
+  const otherReports = isSummary ? [] : story.reports.slice(1);
   return (
     <View testID="story">
       <HeadlineRow
         headline={story.lead}
         reports={story.reports}
         topic={story.topic}
-        variant={isProminent ? 'lead' : 'headline'}
+        variant={layout === 'lead' ? 'lead' : 'headline'}
+        otherSourceCount={isSummary ? listSourceNames(story.reports).length - 1 : 0}
         now={now}
         onLongPress={onLongPress}
       />

@@ -4,7 +4,7 @@ import { addItem, removeItems } from '../../core/news/preferences';
 import type { Story } from '../../core/news/stories';
 import type { HeadlineSelection } from './HeadlineRow';
 import { HeadlineSheet } from './HeadlineSheet';
-import { StoryRow } from './StoryRow';
+import { StoryRow, type StoryLayout } from './StoryRow';
 
 /**
  * Holds the expanded stories and the long-press sheet of one list. This state is not in the rows,
@@ -22,11 +22,11 @@ export function useStoryRows(now: number) {
     [],
   );
   const renderStory = useCallback(
-    (story: Story, isProminent = false) => (
+    (story: Story, layout: StoryLayout) => (
       <StoryRow
         story={story}
         now={now}
-        isProminent={isProminent}
+        layout={layout}
         isExpanded={expandedIds.includes(story.id)}
         onToggle={toggleStory}
         onLongPress={openSheet}
