@@ -34,6 +34,10 @@ pub struct Config {
     #[arg(long, env, value_delimiter = ',', value_parser = parse_network)]
     pub trusted_proxy_addresses: Vec<IpNet>,
 
+    /// Memory for cached headline lists and responses.
+    #[arg(long, env, default_value_t = 120)]
+    pub headline_cache_megabytes: u32,
+
     #[command(flatten)]
     pub operator: Operator,
 

@@ -3,6 +3,7 @@
 pub mod accounts;
 pub mod brief;
 pub mod cli;
+pub mod compute;
 pub mod config;
 pub mod database;
 pub mod deletion;

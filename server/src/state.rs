@@ -41,7 +41,7 @@ impl AppState {
             directory_cache: DirectoryCache::new(pool.clone()),
             images: ImageStore::new(&config.images)?,
             poller: Poller::new(&config.feeds, pool.clone(), clock.clone())?,
-            headline_cache: HeadlineCache::new(pool.clone()),
+            headline_cache: HeadlineCache::new(pool.clone(), config.headline_cache_megabytes),
             gemini: GeminiClient::new(&config.gemini)?,
             config,
             pool,

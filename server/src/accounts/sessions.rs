@@ -5,6 +5,8 @@ use std::sync::atomic::{AtomicU64, Ordering};
 use base64::Engine;
 use base64::prelude::BASE64_URL_SAFE_NO_PAD;
 use chrono::{DateTime, TimeDelta, Utc};
+use foldhash::fast::RandomState;
+use moka::policy::EvictionPolicy;
 use moka::sync::Cache;
 use sha2::{Digest, Sha256};
 use sqlx::PgPool;
@@ -43,7 +45,7 @@ struct CachedSession {
 
 pub struct SessionStore {
     pool: PgPool,
-    cache: Cache<TokenHash, CachedSession>,
+    cache: Cache<TokenHash, CachedSession, RandomState>,
     /// Incremented by each revocation. An entry of an older generation is ignored, which also
     /// covers a load that read the session before the revocation and cached it afterwards.
     generation: AtomicU64,
@@ -53,7 +55,11 @@ impl SessionStore {
     pub fn new(pool: PgPool) -> Self {
         Self {
             pool,
-            cache: Cache::new(CACHE_CAPACITY),
+            cache: Cache::builder()
+                .max_capacity(CACHE_CAPACITY)
+                // The default policy would prefer an outdated entry for having had more hits.
+                .eviction_policy(EvictionPolicy::lru())
+                .build_with_hasher(RandomState::default()),
             generation: AtomicU64::new(0),
         }
     }

@@ -28,7 +28,8 @@ impl CompressedJson {
         encoder.write_all(&json).map_err(ApiError::internal)?;
         let gzip = encoder.finish().map_err(ApiError::internal)?;
         Ok(Self {
-            gzip: gzip.into_boxed_slice().into(),
+            // A copy has no spare capacity, which `count_bytes` would not report.
+            gzip: Bytes::copy_from_slice(&gzip),
             etag: compute_etag(&json)?,
         })
     }
@@ -39,21 +40,22 @@ impl CompressedJson {
 
     /// Decompresses the body for the rare client that does not accept gzip.
     pub fn into_response(self, request_headers: &HeaderMap) -> ApiResult<Response> {
-        let builder = Response::builder()
-            .header(CONTENT_TYPE, HeaderValue::from_static("application/json"))
-            .header(VARY, HeaderValue::from_static("accept-encoding"))
-            .header(ETAG, self.etag);
-        let response = if accepts_gzip(request_headers) {
-            let builder = builder.header(CONTENT_ENCODING, HeaderValue::from_static("gzip"));
-            builder.body(Body::from(self.gzip))
+        let mut response = Response::default();
+        let headers = response.headers_mut();
+        headers.insert(CONTENT_TYPE, HeaderValue::from_static("application/json"));
+        headers.insert(VARY, HeaderValue::from_static("accept-encoding"));
+        headers.insert(ETAG, self.etag);
+        *response.body_mut() = if accepts_gzip(request_headers) {
+            headers.insert(CONTENT_ENCODING, HeaderValue::from_static("gzip"));
+            Body::from(self.gzip)
         } else {
             let mut json = Vec::new();
             GzDecoder::new(&*self.gzip)
                 .read_to_end(&mut json)
                 .map_err(ApiError::internal)?;
-            builder.body(Body::from(json))
+            Body::from(json)
         };
-        response.map_err(ApiError::internal)
+        Ok(response)
     }
 }
 

@@ -1,117 +1,135 @@
-//! The two bounded caches behind `GET /headlines`: each city's list, and each area's response.
+//! The bounded caches behind `GET /headlines`: each city's list, and each area's response.
 
 use std::sync::Arc;
 
-use chrono::{DateTime, TimeDelta, Utc};
+use chrono::{DateTime, Utc};
+use foldhash::fast::RandomState;
 use moka::future::Cache;
 use moka::ops::compute::Op;
+use moka::policy::EvictionPolicy;
 use sqlx::PgPool;
 
 use super::MAX_HEADLINE_AGE;
 use super::catalog::Catalog;
-use super::city_list::{CityList, ListKey, load_revision};
+use super::city_list::{CityList, ListKey, load_revision, load_total_revision};
 use super::response::HeadlineList;
 use crate::error::{ApiError, ApiResult};
 use crate::http::CompressedJson;
 
-/// How long a list is served before its revision is compared with the database's.
-const REVALIDATION_INTERVAL: TimeDelta = TimeDelta::seconds(5);
-const MAX_CACHED_HEADLINE_COUNT: u64 = 80_000;
-const MAX_CACHED_RESPONSE_BYTES: u64 = 40 * 1024 * 1024;
-/// An upper estimate of a response entry's key and bookkeeping.
-const RESPONSE_OVERHEAD_BYTES: usize = 1024;
+/// The total revision is read from the database at most once per interval.
+const REVALIDATION_INTERVAL_MS: i64 = 100;
+/// An upper estimate of an entry's bookkeeping.
+const ENTRY_OVERHEAD_BYTES: usize = 512;
+
+/// The moment for which a request is answered.
+#[derive(Clone, Copy)]
+pub struct Snapshot {
+    now: DateTime<Utc>,
+    /// While it stays the same, no list has changed.
+    total_revision: i64,
+}
 
 #[derive(Clone)]
 struct CachedList {
     list: Arc<CityList>,
     revision: i64,
-    validated_at: DateTime<Utc>,
-}
-
-impl CachedList {
-    fn is_fresh(&self, now: DateTime<Utc>) -> bool {
-        (now - self.validated_at).abs() < REVALIDATION_INTERVAL
-    }
+    total_revision: i64,
 }
 
 #[derive(Clone)]
 struct CachedResponse {
     body: CompressedJson,
-    revision: i64,
+    list_revision: i64,
+    total_revision: i64,
     /// When the oldest headline in `body` becomes too old to serve.
     expires_at: DateTime<Utc>,
 }
 
 pub struct HeadlineCache {
     pool: PgPool,
+    /// Keyed by the number of the revalidation interval, so concurrent requests share one query.
+    total_revisions: Cache<i64, i64, RandomState>,
     lists: Cache<ListKey, CachedList>,
-    /// Keyed by list and neighbourhood label. Labels exist nowhere else on the server.
-    responses: moka::sync::Cache<(ListKey, String), CachedResponse>,
+    /// Keyed by query string, so a hit needs no parsing. Labels exist nowhere else on the server.
+    responses: moka::sync::Cache<Box<str>, CachedResponse, RandomState>,
 }
 
 impl HeadlineCache {
-    pub fn new(pool: PgPool) -> Self {
+    /// Gives three quarters of `capacity_megabytes` to the lists and the rest to the responses.
+    pub fn new(pool: PgPool, capacity_megabytes: u32) -> Self {
+        let quarter_bytes = u64::from(capacity_megabytes) * 1_000_000 / 4;
         Self {
             pool,
+            total_revisions: Cache::builder()
+                .max_capacity(2)
+                .eviction_policy(EvictionPolicy::lru())
+                .build_with_hasher(RandomState::default()),
             lists: Cache::builder()
-                .max_capacity(MAX_CACHED_HEADLINE_COUNT)
-                .weigher(|_, cached: &CachedList| to_weight(cached.list.count_headlines() + 1))
+                .max_capacity(3 * quarter_bytes)
+                .weigher(|_, cached: &CachedList| to_weight(cached.list.count_bytes()))
                 .build(),
-            responses: moka::sync::Cache::builder()
-                .max_capacity(MAX_CACHED_RESPONSE_BYTES)
-                .weigher(|_, cached: &CachedResponse| {
-                    to_weight(cached.body.count_bytes() + RESPONSE_OVERHEAD_BYTES)
-                })
-                .build(),
+            responses: moka::sync::Cache::<Box<str>, CachedResponse>::builder()
+                .max_capacity(quarter_bytes)
+                .weigher(|key, cached| to_weight(key.len() + cached.body.count_bytes()))
+                .build_with_hasher(RandomState::default()),
         }
     }
 
-    /// Returns the response for the neighbourhood `label`, which may be empty.
-    pub async fn get_response(
-        &self,
-        catalog: &Catalog,
-        list_key: ListKey,
-        label: String,
-        now: DateTime<Utc>,
-    ) -> ApiResult<CompressedJson> {
-        let CachedList { list, revision, .. } = match self.lists.get(&list_key).await {
-            Some(cached) if cached.is_fresh(now) => cached,
-            // Boxed, so that the common path does not carry this large future.
-            _ => Box::pin(self.revalidate_list(list_key, now)).await?,
+    pub async fn take_snapshot(&self, now: DateTime<Utc>) -> ApiResult<Snapshot> {
+        let interval_number = now.timestamp_millis() / REVALIDATION_INTERVAL_MS;
+        let total_revision = match self.total_revisions.get(&interval_number).await {
+            Some(total_revision) => total_revision,
+            // Boxed, so that the common path does not carry the query's large future.
+            None => {
+                let load = async { ApiResult::Ok(load_total_revision(&self.pool).await?) };
+                Box::pin(self.total_revisions.try_get_with(interval_number, load)).await?
+            }
         };
-        let key = (list_key, label);
-        if let Some(cached) = self.responses.get(&key)
-            && cached.revision == revision
-            && now < cached.expires_at
-        {
-            return Ok(cached.body);
-        }
+        Ok(Snapshot {
+            now,
+            total_revision,
+        })
+    }
 
-        let headlines = list.select_headlines(&key.1, now);
-        let expires_at =
-            headlines.last().map_or(now, |oldest| oldest.published_at) + MAX_HEADLINE_AGE;
-        let feed_languages = catalog.list_languages(list_key.city);
-        let body = CompressedJson::new(&HeadlineList {
-            headlines,
-            feed_languages,
-        })?;
-        self.responses.insert(
-            key,
-            CachedResponse {
-                body: body.clone(),
-                revision,
-                expires_at,
+    /// Returns the response to `query_string` if no list has changed since it was validated.
+    pub fn find_response(&self, query_string: &str, snapshot: Snapshot) -> Option<CompressedJson> {
+        self.find_unexpired_response(query_string, snapshot.now)
+            .filter(|cached| cached.total_revision == snapshot.total_revision)
+            .map(|cached| cached.body)
+    }
+
+    /// Returns the response to `query_string`, which asks for the neighbourhood `label` in the list
+    /// `key`. It is rebuilt only if that list has changed.
+    pub async fn refresh_response(
+        &self,
+        query_string: &str,
+        catalog: &Catalog,
+        key: ListKey,
+        label: &str,
+        snapshot: Snapshot,
+    ) -> ApiResult<CompressedJson> {
+        let list = self.get_list(key, snapshot).await?;
+        let response = match self.find_unexpired_response(query_string, snapshot.now) {
+            Some(cached) if cached.list_revision == list.revision => CachedResponse {
+                total_revision: list.total_revision,
+                ..cached
             },
-        );
-        Ok(body)
+            _ => build_response(&list, catalog, key, label, snapshot.now)?,
+        };
+        self.responses.insert(query_string.into(), response.clone());
+        Ok(response.body)
+    }
+
+    fn find_unexpired_response(&self, key: &str, now: DateTime<Utc>) -> Option<CachedResponse> {
+        (self.responses.get(key)).filter(|cached| now < cached.expires_at)
     }
 
     /// moka serializes the computations of one key, so concurrent requests share one query.
-    async fn revalidate_list(&self, key: ListKey, now: DateTime<Utc>) -> ApiResult<CachedList> {
+    async fn get_list(&self, key: ListKey, snapshot: Snapshot) -> ApiResult<CachedList> {
         let result = (self.lists.entry(key))
             .and_try_compute_with(async |entry| match entry.map(moka::Entry::into_value) {
-                Some(cached) if cached.is_fresh(now) => Ok(Op::Nop),
-                cached => self.load_list(key, cached, now).await.map(Op::Put),
+                Some(cached) if cached.total_revision == snapshot.total_revision => Ok(Op::Nop),
+                cached => self.load_list(key, cached, snapshot).await.map(Op::Put),
             })
             .await?;
         let entry = result.into_entry();
@@ -124,22 +142,44 @@ impl HeadlineCache {
         &self,
         key: ListKey,
         cached: Option<CachedList>,
-        now: DateTime<Utc>,
+        snapshot: Snapshot,
     ) -> ApiResult<CachedList> {
         // The revision is read before the list, so a change in between causes another reload.
         let revision = load_revision(&self.pool, key).await?;
         let list = match cached {
             Some(cached) if cached.revision == revision => cached.list,
-            _ => Arc::new(CityList::load(&self.pool, key, now).await?),
+            _ => Arc::new(CityList::load(&self.pool, key, snapshot.now).await?),
         };
         Ok(CachedList {
             list,
             revision,
-            validated_at: now,
+            total_revision: snapshot.total_revision,
         })
     }
 }
 
-fn to_weight(size: usize) -> u32 {
-    size.try_into().unwrap_or(u32::MAX)
+fn build_response(
+    cached: &CachedList,
+    catalog: &Catalog,
+    key: ListKey,
+    label: &str,
+    now: DateTime<Utc>,
+) -> ApiResult<CachedResponse> {
+    let headlines = cached.list.select_headlines(label, now);
+    let oldest_published_at = headlines.last().map_or(now, |oldest| oldest.published_at);
+    Ok(CachedResponse {
+        body: CompressedJson::new(&HeadlineList {
+            headlines,
+            feed_languages: catalog.list_languages(key.city),
+        })?,
+        list_revision: cached.revision,
+        total_revision: cached.total_revision,
+        expires_at: oldest_published_at + MAX_HEADLINE_AGE,
+    })
+}
+
+fn to_weight(byte_count: usize) -> u32 {
+    (byte_count + ENTRY_OVERHEAD_BYTES)
+        .try_into()
+        .unwrap_or(u32::MAX)
 }

@@ -10,6 +10,7 @@ use utoipa::ToSchema;
 use super::relevance::{NeighbourhoodMatcher, PreparedHeadline};
 use super::topic::Topic;
 use super::{HeadlineId, MAX_HEADLINE_AGE};
+use crate::compute;
 use crate::error::{ApiError, ApiResult};
 use crate::language::Language;
 use crate::places::City;
@@ -99,11 +100,12 @@ impl CityList {
 
         let entries = rows.into_iter().map(move |row| {
             let prepared = PreparedHeadline::new(&AnalyzedText::new(&row.title, &row.summary));
+            // Copied, so that no long-lived string pins a page that the rows have used.
             let headline = Headline {
                 id: HeadlineId(row.id),
-                title: row.title,
-                link: row.link,
-                source_name: row.source_name,
+                title: row.title.as_str().into(),
+                link: row.link.as_str().into(),
+                source_name: row.source_name.as_str().into(),
                 published_at: row.published_at.trunc_subsecs(0),
                 scope: Scope::City,
                 language: key.language,
@@ -112,15 +114,19 @@ impl CityList {
             };
             (headline, prepared)
         });
-        let entries = tokio::task::spawn_blocking(|| entries.collect()).await;
+        let entries = compute::spawn_task(|| entries.collect()).await;
         Ok(Self {
             city: key.city,
             entries: entries.map_err(ApiError::internal)?,
         })
     }
 
-    pub fn count_headlines(&self) -> usize {
-        self.entries.len()
+    pub fn count_bytes(&self) -> usize {
+        let heap_sizes = self.entries.iter().map(|(headline, prepared)| {
+            let text_size = headline.title.len() + headline.link.len() + headline.source_name.len();
+            text_size + prepared.count_heap_bytes()
+        });
+        size_of_val(self.entries.as_slice()) + heap_sizes.sum::<usize>()
     }
 
     /// Returns at most [`MAX_RESPONSE_HEADLINE_COUNT`] headlines, newest first. When more match,
@@ -147,6 +153,14 @@ impl CityList {
             })
             .collect()
     }
+}
+
+/// Returns a number that grows whenever any list changes.
+pub async fn load_total_revision(pool: &PgPool) -> sqlx::Result<i64> {
+    let total = sqlx::query_scalar!("SELECT sum(revision)::bigint FROM headline_lists")
+        .fetch_one(pool)
+        .await?;
+    Ok(total.unwrap_or_default())
 }
 
 /// Returns a number that grows whenever the list changes.

@@ -5,6 +5,7 @@ use futures::future::try_join_all;
 use sqlx::{PgConnection, PgPool};
 
 use super::story::{Report, STORY_WINDOW, StoryIndex};
+use crate::compute;
 use crate::places::{City, Gazetteer};
 use crate::text::AnalyzedText;
 
@@ -46,7 +47,7 @@ async fn group_next_list(pool: &PgPool) -> anyhow::Result<bool> {
     // A city that has left the gazetteer cannot be requested, so its list needs no stories.
     if let Some(city) = Gazetteer::get().resolve_city(&list.city, Some(&list.state)) {
         let rows = load_reports(&mut transaction, &list).await?;
-        let assignments = tokio::task::spawn_blocking(|| assign_stories(rows, city)).await?;
+        let assignments = compute::spawn_task(|| assign_stories(rows, city)).await?;
         store_story_ids(&mut transaction, &list, assignments).await?;
     }
     transaction.commit().await?;

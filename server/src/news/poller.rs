@@ -18,6 +18,7 @@ use super::ingest::{NewHeadline, collect_changes};
 use super::parser::parse_feed;
 use super::schedule::{self, FeedVersion, Schedule};
 use super::store::store_headlines;
+use crate::compute;
 use crate::time::Clock;
 
 /// A due feed that has waited this long for a permit is left to the next run. Runs do not overlap,
@@ -184,7 +185,7 @@ impl Poller {
 
         let (feed, now) = (feed.clone(), self.clock.now());
         let item_hashes = std::mem::take(&mut version.item_hashes);
-        let changes = tokio::task::spawn_blocking(move || {
+        let changes = compute::spawn_task(move || {
             parse_feed(&body, &feed.url)
                 .map(|items| collect_changes(&feed, items, &item_hashes, now))
         })

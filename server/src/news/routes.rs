@@ -1,18 +1,20 @@
 //! The route that serves an area's headlines.
 
-use axum::extract::State;
-use axum::http::HeaderMap;
-use axum::response::{IntoResponse, Response};
+use axum::extract::{FromRequestParts, Request, State};
+use axum::http::request::Parts;
+use axum::response::Response;
 use serde::Deserialize;
 use utoipa::IntoParams;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
+use super::cache::Snapshot;
 use super::city_list::ListKey;
 use super::response::HeadlineList;
 use crate::accounts::CurrentAccount;
 use crate::error::ApiResult;
-use crate::extract::{Json, Query};
+use crate::extract::Query;
+use crate::http::CompressedJson;
 use crate::language::Language;
 use crate::places::Gazetteer;
 use crate::state::AppState;
@@ -44,9 +46,29 @@ struct HeadlineQuery {
 async fn list_headlines(
     State(state): State<AppState>,
     _: CurrentAccount,
-    Query(query): Query<HeadlineQuery>,
-    headers: HeaderMap,
+    request: Request,
 ) -> ApiResult<Response> {
+    let (mut parts, _) = request.into_parts();
+    let cache = &state.headline_cache;
+    let snapshot = cache.take_snapshot(state.clock.now()).await?;
+    let body = match cache.find_response(get_query_string(&parts), snapshot) {
+        Some(body) => body,
+        // Boxed, so that the common path does not carry this large future.
+        None => Box::pin(build_body(&state, &mut parts, snapshot)).await?,
+    };
+    body.into_response(&parts.headers)
+}
+
+fn get_query_string(parts: &Parts) -> &str {
+    parts.uri.query().unwrap_or_default()
+}
+
+async fn build_body(
+    state: &AppState,
+    parts: &mut Parts,
+    snapshot: Snapshot,
+) -> ApiResult<CompressedJson> {
+    let Query(query) = Query::<HeadlineQuery>::from_request_parts(parts, state).await?;
     let mut validator = Validator::default();
     let city_name = validator.check_text("city", &query.city, 1..=100);
     let state_name = validator.check_text("state", &query.state.unwrap_or_default(), 0..=100);
@@ -56,14 +78,14 @@ async fn list_headlines(
 
     let state_name = Some(state_name.as_str()).filter(|name| !name.is_empty());
     let Some(city) = Gazetteer::get().resolve_city(&city_name, state_name) else {
-        return Ok(Json(HeadlineList::default()).into_response());
+        return CompressedJson::new(&HeadlineList::default());
     };
     let key = ListKey {
         city,
         language: query.language,
     };
+    let catalog = &state.poller.catalog;
     (state.headline_cache)
-        .get_response(&state.poller.catalog, key, label, state.clock.now())
-        .await?
-        .into_response(&headers)
+        .refresh_response(get_query_string(parts), catalog, key, &label, snapshot)
+        .await
 }

@@ -8,6 +8,7 @@ use utoipa_axum::routes;
 use super::label::suggest_label;
 use super::{SearchResult, nearby, search};
 use crate::accounts::CurrentAccount;
+use crate::compute;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Query};
 use crate::geo::Point;
@@ -153,10 +154,10 @@ async fn list_nearby_places(
     .await
 }
 
-/// Runs `lookup` on a blocking thread, because it waits while the indexes are being built.
+/// Runs `lookup` on a compute thread, because it also waits while the indexes are being built.
 async fn run_lookup(
     lookup: impl FnOnce() -> Vec<PlaceResponse> + Send + 'static,
 ) -> ApiResult<Json<Vec<PlaceResponse>>> {
-    let places = tokio::task::spawn_blocking(lookup).await;
+    let places = compute::spawn_task(lookup).await;
     places.map(Json).map_err(ApiError::internal)
 }

@@ -11,14 +11,14 @@ use crate::text::{
 };
 
 /// The words of a headline's title and summary, ready for [`super::NeighbourhoodMatcher`].
-#[derive(Debug, Default)]
+#[derive(Debug, Default, Clone)]
 pub struct PreparedHeadline {
     spellings: String,
     skeletons: String,
     words: Vec<Word>,
 }
 
-#[derive(Debug)]
+#[derive(Debug, Clone)]
 pub(super) struct Word {
     spelling_end: u16,
     skeleton_end: u16,
@@ -51,10 +51,12 @@ impl PreparedHeadline {
         for part in [&text.title, &text.summary] {
             headline.append(part, &find_usages(part, text));
         }
-        headline.spellings.shrink_to_fit();
-        headline.skeletons.shrink_to_fit();
-        headline.words.shrink_to_fit();
-        headline
+        // A clone has no spare capacity, whereas `shrink_to_fit` may leave the allocation as it is.
+        headline.clone()
+    }
+
+    pub fn count_heap_bytes(&self) -> usize {
+        self.spellings.len() + self.skeletons.len() + size_of_val(self.words.as_slice())
     }
 
     /// Appends the words of `text` until the 16-bit offsets are exhausted.

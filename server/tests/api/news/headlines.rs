@@ -155,13 +155,13 @@ async fn stops_serving_a_cached_headline_at_72_hours(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn another_replica_serves_a_new_headline_after_5_seconds(pool: PgPool) {
+async fn another_replica_serves_a_new_headline_after_100_milliseconds(pool: PgPool) {
     let app = NewsApp::start(pool).await;
     let replica = app.start_replica().await;
     assert!(fetch_field(&replica, "title").await.is_empty());
 
     app.publish(&[app.build_item(CITY_TITLE, HOUR)]).await;
-    replica.clock.advance(TimeDelta::seconds(5));
+    replica.clock.advance(TimeDelta::milliseconds(100));
 
     assert_eq!(fetch_field(&replica, "title").await, [CITY_TITLE]);
 }
