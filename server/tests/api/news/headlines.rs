@@ -167,6 +167,31 @@ async fn another_replica_serves_a_new_headline_after_100_milliseconds(pool: PgPo
 }
 
 #[sqlx::test]
+async fn cached_response_follows_its_list_after_another_list_has_changed(pool: PgPool) {
+    let app = NewsApp::start(pool).await;
+    assert!(fetch_field(&app, "title").await.is_empty());
+    let other_feed = build_feed(&[app.build_item("Coimbatore gets a new library", HOUR)]);
+    app.set_responses(&[("/coimbatore", other_feed)]).await;
+    app.poll_feeds(FeedSelection::All).await;
+    app.clock.advance(TimeDelta::seconds(1));
+    assert!(fetch_field(&app, "title").await.is_empty());
+
+    app.publish(&[app.build_item(CITY_TITLE, HOUR)]).await;
+    app.clock.advance(TimeDelta::seconds(1));
+
+    assert_eq!(fetch_field(&app, "title").await, [CITY_TITLE]);
+}
+
+#[sqlx::test]
+async fn serves_a_list_that_exceeds_the_cache_capacity(pool: PgPool) {
+    let app = NewsApp::start_with_config(pool, |config| config.headline_cache_megabytes = 0).await;
+
+    app.publish(&[app.build_item(CITY_TITLE, HOUR)]).await;
+
+    assert_eq!(fetch_field(&app, "title").await, [CITY_TITLE]);
+}
+
+#[sqlx::test]
 async fn lists_the_languages_in_which_the_city_has_a_feed(pool: PgPool) {
     let app = NewsApp::start(pool).await;
     let user = app.sign_in("asha").await;
