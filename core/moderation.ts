@@ -12,7 +12,7 @@ export const REVIEW_QUEUES = ['pending', 'reported', 'hidden'] as const satisfie
 export const REASON_LIMITS = { reject: { min: 1, max: 300 }, hide: { min: 0, max: 300 } };
 
 interface AvailableActions {
-  /** Leaves the post live. */
+  /** The decision in the post's favour. */
   publish?: Exclude<ModeratorAction, ActionWithReason>;
   withhold?: ActionWithReason;
 }
@@ -25,6 +25,7 @@ export function getAvailableActions({
     case 'pending':
       return { publish: 'approve', withhold: 'reject' };
     case 'live':
+    case 'paused':
       return { publish: 'dismiss', withhold: 'hide' };
     case 'hidden':
       return { publish: 'restore', withhold: isAutoHidden ? 'hide' : undefined };

@@ -3,6 +3,7 @@ import { buildHistory, getAvailableActions } from '../../core/moderation';
 test.each([
   [{ status: 'pending' }, { publish: 'approve', withhold: 'reject' }],
   [{ status: 'live' }, { publish: 'dismiss', withhold: 'hide' }],
+  [{ status: 'paused' }, { publish: 'dismiss', withhold: 'hide' }],
   [
     { status: 'hidden', isAutoHidden: true },
     { publish: 'restore', withhold: 'hide' },

@@ -24,7 +24,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(decide_post))
 }
 
-/// `dismiss` closes the reports on a live post. Only the server decides `auto_hide`.
+/// `dismiss` closes the reports on a live or paused post. Only the server decides `auto_hide`.
 #[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "decision_action", rename_all = "snake_case")]

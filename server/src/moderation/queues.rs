@@ -29,7 +29,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 enum ReviewQueue {
     /// New and edited posts, oldest first.
     Pending,
-    /// Automatically hidden posts, then live posts with open reports.
+    /// Automatically hidden posts, then live and paused posts with open reports.
     Reported,
     /// Posts that a moderator hid.
     Hidden,
@@ -114,11 +114,11 @@ async fn list_review_queue(
     let row = sqlx::query!(
         r#"WITH queued AS (
             SELECT id, is_auto_hidden, updated_at,
-                CASE WHEN status = 'live' OR is_auto_hidden THEN 'reported' ELSE status::text END AS queue
+                CASE WHEN status IN ('live', 'paused') OR is_auto_hidden THEN 'reported' ELSE status::text END AS queue
             FROM posts
             WHERE (
                     status IN ('pending', 'hidden')
-                    OR (status = 'live' AND id = ANY(ARRAY(SELECT DISTINCT post_id FROM post_reports WHERE is_open)))
+                    OR (status IN ('live', 'paused') AND id = ANY(ARRAY(SELECT DISTINCT post_id FROM post_reports WHERE is_open)))
                 )
                 AND ends_at > $1
                 AND business_id IS DISTINCT FROM (SELECT id FROM businesses WHERE owner_id = $2)

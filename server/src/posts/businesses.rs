@@ -216,13 +216,15 @@ async fn find_business(
     .await
 }
 
+/// Every post gets a new revision, so that a moderator cannot restore a hidden one under a name,
+/// phone or location that the queue did not show.
 async fn apply_change_to_posts(
     transaction: &mut PgConnection,
     business: &Business,
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE posts SET lat = $2, lon = $3 WHERE business_id = $1",
+        "UPDATE posts SET lat = $2, lon = $3, revision = revision + 1 WHERE business_id = $1",
         business.id,
         business.lat,
         business.lon
@@ -230,7 +232,7 @@ async fn apply_change_to_posts(
     .execute(&mut *transaction)
     .await?;
     sqlx::query!(
-        "UPDATE posts SET status = 'pending', revision = revision + 1, updated_at = $2
+        "UPDATE posts SET status = 'pending', updated_at = $2
         WHERE business_id = $1 AND ends_at > $2 AND status = ANY($3)",
         business.id,
         now,

@@ -20,12 +20,12 @@ pub enum PostStatus {
 pub enum PostAction {
     Approve,
     Reject,
-    /// A moderator hides a live post, or confirms an automatic hiding.
+    /// A moderator hides a live or paused post, or confirms an automatic hiding.
     Hide,
     /// The number of open reports reaches the threshold.
     AutoHide,
     Restore,
-    /// A moderator closes the reports on a live post.
+    /// A moderator closes the reports on a live or paused post.
     Dismiss,
     Pause,
     Resume,
@@ -46,8 +46,8 @@ impl PostStatus {
                 Some(Live)
             }
             (Pending, Reject) => Some(Rejected),
-            (Live, Hide | AutoHide) | (Hidden, Hide) => Some(Hidden),
-            (Live, Pause) => Some(Paused),
+            (Live | Paused | Hidden, Hide) | (Live, AutoHide) => Some(Hidden),
+            (Live, Pause) | (Paused, Dismiss) => Some(Paused),
             (_, Edit) | (Pending | Live | Paused, ChangeBusiness) => Some(Pending),
             (Pending | Live | Paused, Expire) => Some(Expired),
             _ => None,
@@ -139,6 +139,8 @@ mod tests {
         assert_transitions(
             Paused,
             &[
+                (Hide, Hidden),
+                (Dismiss, Paused),
                 (Resume, Live),
                 (Edit, Pending),
                 (ChangeBusiness, Pending),

@@ -34,8 +34,7 @@ const fn allow_businesses(status: u16) -> Statuses {
 }
 
 /// Each row is the request line, the status of `{post}` before it, and the expected statuses.
-/// `{new}` is an unused id. A permitted caller gets 404 where the route needs an existing resource
-/// there, or an installation.
+/// `{new}` is an unused id.
 #[rustfmt::skip]
 const ROUTES: &[(&str, &str, Statuses)] = &[
     ("GET /health", "live", [200; 5]),
@@ -49,7 +48,7 @@ const ROUTES: &[(&str, &str, Statuses)] = &[
     ("GET /places/nearby?lat=26.85&lon=81", "live", allow_accounts(200)),
     ("GET /headlines?city=Lucknow&language=en", "live", allow_accounts(200)),
     ("POST /brief", "live", allow_accounts(200)),
-    ("PUT /brief/{new}/feedback", "live", allow_accounts(404)),
+    ("PUT /brief/{brief}/feedback", "live", allow_accounts(204)),
 
     ("GET /business", "live", allow_accounts(200)),
     ("PUT /business", "live", allow_accounts(200)),
@@ -94,12 +93,20 @@ const ROUTES: &[(&str, &str, Statuses)] = &[
     ("GET /me/notification-preferences", "live", allow_accounts(200)),
     ("PUT /me/notification-preferences", "live", allow_accounts(200)),
     ("PUT /sessions/current/installation", "live", allow_accounts(204)),
-    ("GET /notifications?language=en", "live", allow_accounts(404)),
+    ("GET /notifications?language=en", "live", allow_accounts(200)),
     ("GET /notices?city=Lucknow", "live", allow_accounts(200)),
     ("GET /moderation/notices", "live", allow_moderator(200)),
     ("POST /moderation/notices", "live", allow_moderator(204)),
-    ("DELETE /moderation/notices/{new}", "live", allow_moderator(404)),
+    ("DELETE /moderation/notices/{notice}", "live", allow_moderator(204)),
 ];
+
+fn build_installation() -> Value {
+    json!({ "pushToken": Uuid::new_v4(), "city": "Lucknow", "state": "Uttar Pradesh" })
+}
+
+fn build_notice(id: Uuid) -> Value {
+    json!({ "id": id, "city": "Lucknow", "state": "Uttar Pradesh", "textEn": "No water until 4 pm", "durationHours": 6 })
+}
 
 /// Returns a valid JSON body for the routes that take one.
 #[rustfmt::skip]
@@ -109,7 +116,7 @@ fn build_body(fixture: &PostFixture, request_line: &str) -> Option<Value> {
         "POST /sessions" => json!({ "idToken": SIGNING_KEY.sign_token(&build_claims("visitor")) }),
         "PATCH /me" => json!({ "language": "hi" }),
         "POST /brief" => json!({ "headlineIds": [], "eventIds": [], "temperatureUnit": "celsius", "language": "en", "regenerationIndex": 0 }),
-        "PUT /brief/{new}/feedback" => json!({ "isHelpful": true }),
+        "PUT /brief/{brief}/feedback" => json!({ "isHelpful": true }),
         "PUT /business" => build_business(json!({})),
         "POST /posts" => json!({ "idempotencyKey": id, "post": fixture.build_post(json!({})) }),
         "PUT /posts/{post}" => fixture.build_post(json!({})),
@@ -118,8 +125,8 @@ fn build_body(fixture: &PostFixture, request_line: &str) -> Option<Value> {
         "PUT /contacts/{new}" => json!({ "type": "family", "name": "Papa", "phone": "000123" }),
         "PUT /moderation/directory/{entry}" => build_entry("Gomti Nagar Police Station"),
         "PUT /me/notification-preferences" => json!({ "breaking": true, "dailyBrief": false, "briefTime": "07:30", "events": true }),
-        "PUT /sessions/current/installation" => json!({ "pushToken": id, "city": "Lucknow", "state": "Uttar Pradesh" }),
-        "POST /moderation/notices" => json!({ "id": id, "city": "Lucknow", "state": "Uttar Pradesh", "textEn": "No water until 4 pm", "durationHours": 6 }),
+        "PUT /sessions/current/installation" => build_installation(),
+        "POST /moderation/notices" => build_notice(id),
         _ => return None,
     })
 }
@@ -130,13 +137,52 @@ async fn renew_accounts(fixture: &mut PostFixture) -> TestUser {
     fixture.resident = fixture.app.sign_in(&create_subject()).await;
     fixture.moderator = fixture.app.sign_in_moderator(&create_subject()).await;
     fixture.owner = create_owner(&fixture.app, &create_subject(), json!({})).await;
-    create_owner(&fixture.app, &create_subject(), json!({})).await
+    let other_owner = create_owner(&fixture.app, &create_subject(), json!({})).await;
+    for user in [
+        &fixture.resident,
+        &fixture.moderator,
+        &fixture.owner,
+        &other_owner,
+    ] {
+        user.put("/sessions/current/installation")
+            .json(&build_installation())
+            .expect_success()
+            .await;
+    }
+    other_owner
+}
+
+async fn create_notice(fixture: &PostFixture) -> Uuid {
+    let id = Uuid::new_v4();
+    fixture
+        .moderator
+        .post("/moderation/notices")
+        .json(&build_notice(id))
+        .expect_success()
+        .await;
+    id
+}
+
+/// Inserts the row directly, because the fixture has no Gemini to generate a brief.
+async fn insert_brief(fixture: &PostFixture) -> Uuid {
+    sqlx::query_scalar(
+        "INSERT INTO briefs (request_key, event_ids, started_at) VALUES ('key', '{}', now()) RETURNING id",
+    )
+    .fetch_one(&fixture.app.state.pool)
+    .await
+    .unwrap()
 }
 
 /// Creates the resources that `template` can name, and returns it with their ids.
 async fn expand_path(fixture: &PostFixture, template: &str, post_status: &str) -> String {
     if !template.contains('{') {
         return template.to_owned();
+    }
+    if template.contains("{brief}") {
+        return template.replace("{brief}", &insert_brief(fixture).await.to_string());
+    }
+    if template.contains("{notice}") {
+        return template.replace("{notice}", &create_notice(fixture).await.to_string());
     }
     let image_id = fixture.upload_image().await;
     let post_id = fixture

@@ -3,17 +3,21 @@
 use std::io::Cursor;
 
 use image::codecs::jpeg::JpegEncoder;
-use image::{DynamicImage, ImageDecoder, ImageError, ImageReader, Rgb, RgbImage};
+use image::{DynamicImage, ImageDecoder, ImageError, ImageFormat, ImageReader, Rgb, RgbImage};
 
 const MAX_PIXEL_COUNT: u64 = 25_000_000;
 const FULL_EDGE_PIXELS: u32 = 1280;
 const THUMBNAIL_EDGE_PIXELS: u32 = 400;
 const JPEG_QUALITY: u8 = 78;
+const JPEG_START_OF_SCAN: u8 = 0xDA;
+const JPEG_END_OF_IMAGE: [u8; 2] = [0xFF, 0xD9];
 
 #[derive(Debug, thiserror::Error)]
 pub enum EncodingError {
     #[error("the body is not a valid JPEG, PNG or WebP image")]
     InvalidImage(#[from] ImageError),
+    #[error("the JPEG image has no end marker")]
+    TruncatedJpeg,
     #[error("the image has {width} x {height} pixels; the maximum is {MAX_PIXEL_COUNT}")]
     TooManyPixels { width: u32, height: u32 },
 }
@@ -25,10 +29,11 @@ pub struct EncodedImage {
 
 /// Decodes `upload`, applies its EXIF orientation and encodes both sizes. CPU-bound.
 pub fn encode_image(upload: &[u8]) -> Result<EncodedImage, EncodingError> {
-    let mut decoder = ImageReader::new(Cursor::new(upload))
-        .with_guessed_format()
-        .map_err(ImageError::IoError)?
-        .into_decoder()?;
+    let format = image::guess_format(upload)?;
+    if format == ImageFormat::Jpeg && !has_jpeg_end_marker(upload) {
+        return Err(EncodingError::TruncatedJpeg);
+    }
+    let mut decoder = ImageReader::with_format(Cursor::new(upload), format).into_decoder()?;
     let (width, height) = decoder.dimensions();
     if u64::from(width) * u64::from(height) > MAX_PIXEL_COUNT {
         return Err(EncodingError::TooManyPixels { width, height });
@@ -41,6 +46,19 @@ pub fn encode_image(upload: &[u8]) -> Result<EncodedImage, EncodingError> {
         full: encode_jpeg(&full)?,
         thumbnail: encode_jpeg(&downscale_image(full, THUMBNAIL_EDGE_PIXELS))?,
     })
+}
+
+/// The decoder accepts a truncated JPEG and fills the missing rows with grey. The search skips the
+/// header segments, because an EXIF thumbnail has an end marker of its own.
+fn has_jpeg_end_marker(jpeg: &[u8]) -> bool {
+    let mut remainder = jpeg.get(2..).unwrap_or_default();
+    while let [0xFF, marker @ 0xC0..=0xFE, high_byte, low_byte, ..] = *remainder
+        && marker != JPEG_START_OF_SCAN
+    {
+        let segment_length = usize::from(u16::from_be_bytes([high_byte, low_byte]));
+        remainder = remainder.get(2 + segment_length..).unwrap_or_default();
+    }
+    remainder.windows(2).any(|bytes| bytes == JPEG_END_OF_IMAGE)
 }
 
 fn downscale_image(image: DynamicImage, max_edge: u32) -> DynamicImage {
@@ -72,7 +90,7 @@ fn flatten_alpha(image: &DynamicImage) -> RgbImage {
 
 #[cfg(test)]
 mod tests {
-    use image::{GenericImageView, ImageEncoder, ImageFormat};
+    use image::{GenericImageView, ImageEncoder};
     use proptest::prelude::*;
 
     use super::*;
@@ -142,6 +160,29 @@ mod tests {
                 height: 5001
             })
         ));
+    }
+
+    #[test]
+    fn truncated_jpeg_is_refused_although_its_exif_thumbnail_is_complete() {
+        let mut jpeg = Vec::new();
+        let mut encoder = JpegEncoder::new(&mut jpeg);
+        encoder
+            .set_exif_metadata([ROTATED_EXIF, &create_rotated_jpeg()].concat())
+            .unwrap();
+        encoder.encode_image(&RgbImage::new(200, 200)).unwrap();
+        jpeg.truncate(jpeg.len() - 100);
+
+        assert!(image::load_from_memory(&jpeg).is_ok());
+        assert!(matches!(
+            encode_image(&jpeg),
+            Err(EncodingError::TruncatedJpeg)
+        ));
+    }
+
+    #[test]
+    fn jpeg_with_appended_video_data_is_accepted() {
+        let motion_photo = [&create_rotated_jpeg(), b"ftypmp42".as_slice()].concat();
+        assert!(encode_image(&motion_photo).is_ok());
     }
 
     proptest! {

@@ -141,7 +141,7 @@ async fn encode_upload(upload: Bytes) -> ApiResult<EncodedImage> {
     .map_err(ApiError::internal)?;
     result.map_err(|error| match error {
         EncodingError::TooManyPixels { .. } => build_too_large_error(error.to_string()),
-        EncodingError::InvalidImage(_) => ApiError::new(
+        EncodingError::InvalidImage(_) | EncodingError::TruncatedJpeg => ApiError::new(
             StatusCode::UNSUPPORTED_MEDIA_TYPE,
             ErrorCode::InvalidImage,
             error.to_string(),

@@ -47,6 +47,21 @@ async fn automatically_hidden_post_is_first_in_the_reported_queue(pool: PgPool) 
 }
 
 #[sqlx::test]
+async fn reported_post_stays_in_the_queue_while_it_is_paused(pool: PgPool) {
+    let fixture = PostFixture::start(pool).await;
+    let id = fixture.create_live_post(json!({})).await;
+    fixture.add_reports(id, 2).await;
+
+    fixture
+        .owner
+        .post(&format!("/posts/{id}/pause"))
+        .expect_success()
+        .await;
+
+    assert_eq!(list_queue_ids(&fixture.moderator, "reported").await, [id]);
+}
+
+#[sqlx::test]
 async fn confirmed_hiding_moves_a_post_to_the_hidden_queue(pool: PgPool) {
     let fixture = PostFixture::start(pool).await;
     let id = fixture.create_live_post(json!({})).await;

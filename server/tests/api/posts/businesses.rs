@@ -136,6 +136,20 @@ async fn profile_change_keeps_a_hidden_post_hidden(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn profile_change_makes_a_started_restoration_stale(pool: PgPool) {
+    let fixture = PostFixture::start(pool).await;
+    let id = fixture.create_live_post(json!({})).await;
+    fixture.add_reports(id, 3).await;
+
+    change_business(&fixture, json!({ "phone": "112233" })).await;
+
+    fixture
+        .decide(id, "restore", 1)
+        .await
+        .assert_problem(409, "stale_revision");
+}
+
+#[sqlx::test]
 async fn profile_change_makes_a_started_review_stale(pool: PgPool) {
     let fixture = PostFixture::start(pool).await;
     let id = fixture.create_pending_post(json!({})).await;
