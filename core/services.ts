@@ -37,7 +37,7 @@ export interface LocationProvider {
 }
 
 export interface PhotoPicker {
-  /** Resolves to the chosen photo as a resized JPEG in base64, or to null when the user cancels. */
+  /** Resolves to the chosen photo as a resized WebP in base64, or to null when the user cancels. */
   pickPhoto(): Promise<string | null>;
 }
 

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create as createAxios } from 'axios';
+import { File } from 'expo-file-system';
 
 import { pollInBackground } from '../core/notifications/polling';
 import { createOutboxGateway } from '../core/notifications/pushGateway';
@@ -9,7 +10,7 @@ import { phoneLanguage } from '../state/language';
 import { NativeDateTimePicker } from './DateTimePicker';
 import { deviceLocation } from './location';
 import { deviceNotifier, registerNotificationHandlers } from './notifier';
-import { devicePhotoPicker } from './photoPicker';
+import { createPhotoPicker } from './photoPicker';
 import { NativePinMap } from './PinMap';
 import { secureTokenStore } from './tokenStore';
 
@@ -22,7 +23,7 @@ export function createDeviceServices(endpoints: Endpoints, identity: IdentityPro
     storage: new DeviceStorage(AsyncStorage),
     tokenStore: secureTokenStore,
     location: deviceLocation,
-    photoPicker: devicePhotoPicker,
+    photoPicker: createPhotoPicker((uri) => new File(uri).delete()),
     notifier: deviceNotifier,
     createPushGateway: createOutboxGateway,
     DateTimePicker: NativeDateTimePicker,

@@ -1,3 +1,5 @@
+export const PHOTO_MEDIA_TYPE = 'image/webp';
+
 /** The server keeps no more than this, so a larger upload would only cost data. */
 const MAX_EDGE_PIXELS = 1280;
 

@@ -63,6 +63,18 @@ export function areValuesEqual(first: PostValues, second: PostValues): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
 }
 
+/** Whether `post` has the content that sending `values` creates, the photo aside. */
+export function matchesPost(values: PostValues, post: ManagedPost): boolean {
+  const postValues = toPostValues(post);
+  return areValuesEqual(postValues, {
+    ...values,
+    title: values.title.trim(),
+    description: values.description.trim(),
+    address: values.address.trim(),
+    keepsImage: postValues.keepsImage,
+  });
+}
+
 function countDaysBetween(firstDate: string, secondDate: string): number {
   return (parseIstDate(secondDate) - parseIstDate(firstDate)) / DAY_MS;
 }

@@ -4,7 +4,7 @@ import { create as createAxios } from 'axios';
 import { createOutboxGateway } from '../../core/notifications/pushGateway';
 import type { Endpoints, IdentityProvider, Services } from '../../core/services';
 import { DeviceStorage } from '../../core/storage';
-import { devicePhotoPicker } from '../../device/photoPicker';
+import { createPhotoPicker } from '../../device/photoPicker';
 import { BrowserDateTimePicker } from './DateTimePicker';
 import { browserLocation } from './location';
 import { createBrowserNotifier } from './notifier';
@@ -21,7 +21,7 @@ export function createPreviewServices(endpoints: Endpoints, identity: IdentityPr
     tokenStore: browserTokenStore,
     location: browserLocation,
     // Both of its modules have a browser implementation, so it needs no stand-in.
-    photoPicker: devicePhotoPicker,
+    photoPicker: createPhotoPicker((uri) => URL.revokeObjectURL(uri)),
     notifier: createBrowserNotifier(),
     createPushGateway: createOutboxGateway,
     DateTimePicker: BrowserDateTimePicker,

@@ -1,7 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
 
 import { defineDraftValues } from '../../core/business/postDraft';
-import type { PostValues } from '../../core/business/postForm';
+import { matchesPost, type ManagedPost, type PostValues } from '../../core/business/postForm';
 import { createId } from '../../core/id';
 import { useServices } from '../services';
 import { useStoredValue, useStoredValueUpdater, useWriteReporter } from '../storedValue';
@@ -20,7 +21,7 @@ export function usePostDraft(postId?: string) {
   return {
     idempotencyKey,
     values: draft?.values,
-    /** A JPEG in base64. */
+    /** A WebP image in base64. */
     photo,
     exists: draft !== null || photo !== null,
     /** Null means that the form holds no change. */
@@ -33,3 +34,22 @@ export function usePostDraft(postId?: string) {
 }
 
 export type PostDraftHandle = ReturnType<typeof usePostDraft>;
+
+/**
+ * Removes the new post's draft when `posts` shows that it arrived although its response was lost.
+ * Otherwise the owner would type the next post over it, and its key would overwrite the first.
+ * It runs only on the focused screen, so it never changes the draft of an open form.
+ */
+export function useDeliveredDraftCleanup(posts: ManagedPost[]) {
+  const { storage } = useServices();
+  const reportWrite = useWriteReporter();
+  useFocusEffect(
+    useCallback(() => {
+      const { keyPrefix, draftValue } = defineDraftValues();
+      const draft = storage.read(draftValue);
+      if (draft && posts.some((post) => matchesPost(draft.values, post))) {
+        reportWrite(storage.removeByPrefix(keyPrefix));
+      }
+    }, [posts, reportWrite, storage]),
+  );
+}

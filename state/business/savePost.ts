@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
-import { decodeBase64 } from '../../core/business/photo';
+import { decodeBase64, PHOTO_MEDIA_TYPE } from '../../core/business/photo';
 import type { ManagedPost, PostValues } from '../../core/business/postForm';
 import type { Business } from '../../core/business/profileForm';
 import { hasStatus } from '../../core/http';
@@ -12,6 +12,13 @@ import type { PostDraftHandle } from './postDraft';
 
 /** The server ends a request after 30 s. */
 const UPLOAD_TIMEOUT_MS = 35_000;
+
+const getMutationKey = (postId = 'new') => ['savePost', postId];
+
+/** Whether `postId`'s draft, or the new post's, is being sent. Sending outlives the form. */
+export function useIsSavingPost(postId?: string): boolean {
+  return useIsMutating({ mutationKey: getMutationKey(postId) }) > 0;
+}
 
 function usePhotoUpload() {
   const api = useApi();
@@ -27,7 +34,7 @@ function usePhotoUpload() {
         'upload_image',
         { body: decodeBase64(photo) },
         {
-          headers: { 'Content-Type': 'image/jpeg' },
+          headers: { 'Content-Type': PHOTO_MEDIA_TYPE },
           timeout: UPLOAD_TIMEOUT_MS,
           onUploadProgress: (event) =>
             setProgress((current) => (current === null ? null : (event.progress ?? current))),
@@ -59,6 +66,7 @@ export function useSavePost(
   const { uploadPhoto, forgetUpload, progress } = usePhotoUpload();
 
   const mutation = useMutation({
+    mutationKey: getMutationKey(post?.id),
     async mutationFn({ keepsImage, ...content }: PostValues) {
       if (!business.hasAcceptedRules) await api.call('accept_posting_rules', {});
       const keptImageId = keepsImage ? post?.image?.id : undefined;

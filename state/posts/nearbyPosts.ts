@@ -11,6 +11,8 @@ import { useResultCache } from '../queries';
 import { useApi } from '../session';
 
 const OPERATION_ID = 'list_nearby_posts';
+/** Fills Home's row, the brief's events and the first screen of the list. */
+const MIN_POST_COUNT = 5;
 
 /** Pages of candidates. The first page is stored, unless a category narrows it. */
 function useCandidatePages(filter: PostFilter) {
@@ -51,12 +53,12 @@ export function useNearbyPosts(filter: PostFilter) {
     [query.data, area, now],
   );
 
-  // A whole page can lie just outside the exact radius while later pages reach the area.
-  const needsNextPage = posts.length === 0 && query.hasNextPage && !query.isError;
+  // Most of a page can lie just outside the exact radius while later pages reach the area.
+  const needsNextPage = posts.length < MIN_POST_COUNT && query.hasNextPage && !query.isError;
   const { fetchNextPage, isFetching } = query;
   useEffect(() => {
     if (needsNextPage && !isFetching) void fetchNextPage();
   }, [needsNextPage, isFetching, fetchNextPage]);
 
-  return { posts, query, isLoading: query.isPending || needsNextPage };
+  return { posts, query, isLoading: query.isPending || (needsNextPage && posts.length === 0) };
 }

@@ -171,7 +171,7 @@ test('a retry after a lost response and a restart makes no duplicate', async ({
   expect(await listPosts(owner)).toHaveLength(1);
 });
 
-test('a stalled upload shows progress and can be left', async ({
+test('a stalled upload can be left, and its draft stays locked until it completes', async ({
   app,
   createAccount,
   overrides,
@@ -187,7 +187,27 @@ test('a stalled upload shows progress and can be left', async ({
 
   await page.getByRole('button', { name: 'Back' }).click();
 
-  await expect(page.getByRole('button', { name: 'Continue your draft' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Continue your draft' })).toBeDisabled();
+  overrides.clear();
+  await expect(page.getByText('Sent for review')).toBeVisible();
+});
+
+test('a save that fails after the owner has left the form is reported', async ({
+  app,
+  createAccount,
+  page,
+  t,
+}) => {
+  await app.open('/business/posts/new', { account: await createOwner(createAccount) });
+  const heldRoute = new Promise((resolve) => void page.route('**/api/posts', resolve));
+  await getTitleInput(page, t).fill(TITLE);
+  await getSubmitButton(page, t).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('No posts yet')).toBeVisible();
+
+  await (await heldRoute).abort();
+
+  await expect(page.getByText('Your draft is saved.')).toBeVisible();
 });
 
 test('a garbage response leaves a way to retry', async ({ app, overrides, page }) => {

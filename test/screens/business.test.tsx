@@ -32,7 +32,7 @@ async function renderOwner(path, { profile = business, handlers = {}, ...options
     services: { photoPicker: { pickPhoto: async () => 'cGhvdG8=' } },
     ...options,
   });
-  await screen.findByRole('button', { name: /Send for review|New post|Save/ });
+  await screen.findByRole('button', { name: /Send for review|New post|Continue your draft|Save/ });
   return app;
 }
 
@@ -140,6 +140,15 @@ describe('post form', () => {
     expect(await screen.findByText(/Couldn’t open that photo/)).toBeOnTheScreen();
   });
 
+  test('sending is disabled while the photo is being resized', async () => {
+    const photoPicker = { pickPhoto: () => new Promise(() => {}) };
+    const { user } = await renderDraft({ services: { photoPicker } });
+
+    await user.press(getButton('Add a photo'));
+
+    expect(getSubmitButton()).toBeDisabled();
+  });
+
   test('sending is disabled offline', async () => {
     const { setOnline } = await renderDraft();
 
@@ -180,6 +189,22 @@ describe('editing a live post', () => {
 });
 
 describe('My Business', () => {
+  test('a draft that arrived although its response was lost is removed', async () => {
+    const values = { ...storedDraft.values, title: `${livePost.title} ` };
+
+    await renderOwner('/business', { storedValues: [[draftValue, { ...storedDraft, values }]] });
+
+    expect(await screen.findByRole('button', { name: 'New post' })).toBeOnTheScreen();
+  });
+
+  test('a draft that differs from every post is kept', async () => {
+    const { services } = await renderOwner('/business', {
+      storedValues: [[draftValue, storedDraft]],
+    });
+
+    expect(services.storage.read(draftValue)).toEqual(storedDraft);
+  });
+
   test('a failed deletion keeps the post and says why', async () => {
     const { user } = await renderOwner('/business');
 

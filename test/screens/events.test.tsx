@@ -84,6 +84,39 @@ test('Home shows the three nearest posts', async () => {
   expect(await within(screen.getByTestId('near-you')).findAllByTestId('post-card')).toHaveLength(3);
 });
 
+test('Home reads on when the first page holds fewer than three posts in reach', async () => {
+  const [first, ...others] = ['1', '2', '3'].map((id) => buildPostSummary({ id }));
+  await renderApp('/', {
+    handlers: {
+      list_nearby_posts: ({ query }) =>
+        query.cursor ? buildPage(others) : buildPage([first], 'next'),
+    },
+  });
+
+  await waitFor(() =>
+    expect(within(screen.getByTestId('near-you')).getAllByTestId('post-card')).toHaveLength(3),
+  );
+});
+
+test('a blocked business leaves the list even if the reload fails', async () => {
+  const { user, handlers } = await renderApp('/events', {
+    handlers: {
+      list_nearby_posts: buildPage([buildPostSummary()]),
+      get_post: buildPost(),
+      record_post_view: '',
+      block_business: '',
+    },
+  });
+  await user.press(await screen.findByTestId('post-card'));
+  await user.press(await screen.findByRole('button', { name: 'Report or block' }));
+  handlers.list_nearby_posts = respondWithProblem(503, 'service_unavailable');
+
+  await user.press(getButton('Block this business'));
+
+  await screen.findByTestId('events-screen');
+  expect(screen.queryByTestId('post-card')).toBeNull();
+});
+
 describe('the detail', () => {
   async function renderPost(overrides = {}, handlers = {}) {
     const app = await renderApp('/posts/post-1', {

@@ -7,7 +7,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ManagedPost } from '../../core/business/postForm';
 import type { Business } from '../../core/business/profileForm';
-import { usePostDraft } from '../../state/business/postDraft';
+import { useDeliveredDraftCleanup, usePostDraft } from '../../state/business/postDraft';
+import { useIsSavingPost } from '../../state/business/savePost';
 import { useErrorMessage } from '../../state/errorMessage';
 import { useIsOffline } from '../../state/network';
 import { useOfflineStatus } from '../../state/queries';
@@ -43,6 +44,7 @@ function NewPostButton() {
       <Button
         icon={hasDraft ? 'pencilSimple' : 'plus'}
         label={t(hasDraft ? 'list.continueDraft' : 'list.newPost')}
+        loading={useIsSavingPost()}
         disabled={useIsOffline()}
         onPress={() => router.push('/business/posts/new')}
       />
@@ -56,6 +58,7 @@ function BusinessPosts({ business, posts, query }: BusinessPostsProps) {
   const offlineStatus = useOfflineStatus([query]);
   const refreshControl = usePullToRefresh(query.refetch);
   const [postToDelete, setPostToDelete] = useState<ManagedPost | null>(null);
+  useDeliveredDraftCleanup(posts);
 
   const header = (
     <View style={styles.header}>

@@ -6,6 +6,7 @@ import { isApproved, type ManagedPost } from '../../core/business/postForm';
 import { formatDateRange } from '../../core/time';
 import { usePostErrorMessage } from '../../state/business/errorMessages';
 import { useChangePostStatus } from '../../state/business/myBusiness';
+import { useIsSavingPost } from '../../state/business/savePost';
 import { useLanguage } from '../../state/language';
 import { useIsOffline } from '../../state/network';
 import { useToast } from '../../state/toast';
@@ -67,6 +68,7 @@ export function OwnedPostCard({ post, onDelete }: OwnedPostCardProps) {
   const { t } = useTranslation(['business', 'posts', 'common']);
   const router = useRouter();
   const isOffline = useIsOffline();
+  const isSaving = useIsSavingPost(post.id);
   const dates = formatDateRange(post.startsAt, post.endsAt, useLanguage());
   const caption = `${t(`posts:kinds.${post.kind}`)} · ${dates}`;
   const views = t('list.views', { count: post.views });
@@ -98,6 +100,7 @@ export function OwnedPostCard({ post, onDelete }: OwnedPostCardProps) {
           icon="pencilSimple"
           label={t('common:edit')}
           aria-label={labelAction(t('common:edit'))}
+          loading={isSaving}
           disabled={isOffline}
           onPress={() => router.push(`/business/posts/${post.id}`)}
           style={styles.action}

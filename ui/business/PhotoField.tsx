@@ -1,10 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useField } from 'formik';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
+import { PHOTO_MEDIA_TYPE } from '../../core/business/photo';
 import type { PostDraftHandle } from '../../state/business/postDraft';
 import { useServices } from '../../state/services';
 import { useApi } from '../../state/session';
@@ -19,6 +20,13 @@ interface PhotoFieldProps {
   draft: PostDraftHandle;
   /** The image that the edited post already has. */
   savedImageUrl?: string;
+}
+
+const PICKING_KEY = ['pickPhoto'];
+
+/** True until the chosen photo is resized and in the draft, which can take seconds. */
+export function useIsPickingPhoto(): boolean {
+  return useIsMutating({ mutationKey: PICKING_KEY }) > 0;
 }
 
 function AddPhotoButton({ isLoading, onPress }: { isLoading: boolean; onPress: () => void }) {
@@ -52,7 +60,7 @@ export function PhotoField({ draft, savedImageUrl }: PhotoFieldProps) {
   const { photoPicker } = useServices();
   const [{ value: keepsImage }, , helpers] = useField<boolean>('keepsImage');
   const photoUri = useMemo(
-    () => draft.photo && `data:image/jpeg;base64,${draft.photo}`,
+    () => draft.photo && `data:${PHOTO_MEDIA_TYPE};base64,${draft.photo}`,
     [draft.photo],
   );
   const source =
@@ -64,6 +72,7 @@ export function PhotoField({ draft, savedImageUrl }: PhotoFieldProps) {
   }
 
   const picking = useMutation({
+    mutationKey: PICKING_KEY,
     mutationFn: () => photoPicker.pickPhoto(),
     onSuccess: (photo) => photo && replacePhoto(photo),
   });
@@ -76,6 +85,7 @@ export function PhotoField({ draft, savedImageUrl }: PhotoFieldProps) {
         <>
           <Image
             source={source}
+            contentFit="contain"
             accessible
             accessibilityLabel={t('photo.preview')}
             style={styles.preview}
@@ -122,7 +132,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderColor: palette.fieldBorder,
     backgroundColor: palette.control,
   },
-  preview: { aspectRatio: 16 / 9, borderRadius: radius.image, backgroundColor: palette.control },
+  preview: { aspectRatio: 4 / 3, borderRadius: radius.image, backgroundColor: palette.control },
   actions: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
   action: { flex: 1, paddingHorizontal: spacing.sm },
 }));

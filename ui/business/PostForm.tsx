@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { FormikProvider, useFormik } from 'formik';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,7 @@ import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { BackTopBar } from '../TopBar';
 import { FormFooter } from './FormFooter';
-import { PhotoField } from './PhotoField';
+import { PhotoField, useIsPickingPhoto } from './PhotoField';
 import { PostFields } from './PostFields';
 import { PostingRulesSheet } from './PostingRulesSheet';
 import { UploadProgress } from './UploadProgress';
@@ -41,11 +42,13 @@ interface PostFormProps {
 export function PostForm({ business, post, baseValues, onStartOver }: PostFormProps) {
   const { t } = useTranslation('business');
   const showToast = useToast();
+  const navigation = useNavigation();
   const returnToBusiness = useReturnToBusiness();
   const getErrorMessage = usePostErrorMessage();
   const { translateErrors, translateRefusal } = useFieldErrorMessages(POST_LIMITS);
   const draft = usePostDraft(post?.id);
   const { mutation, uploadProgress } = useSavePost(business, post, draft);
+  const isPickingPhoto = useIsPickingPhoto();
   const [isRestored] = useState(draft.exists);
   const [initialValues] = useState(draft.values ?? baseValues);
   const [isShowingRules, setIsShowingRules] = useState(false);
@@ -57,15 +60,22 @@ export function PostForm({ business, post, baseValues, onStartOver }: PostFormPr
     onSubmit: async () => (business.hasAcceptedRules ? savePost() : setIsShowingRules(true)),
   });
 
+  const describeFailure = (error: unknown) =>
+    t('post.draftKept', { error: getErrorMessage(error) });
+
+  /** The owner may leave while it runs, and must still learn the result. */
   function savePost() {
     setIsShowingRules(false);
-    mutation.mutate(form.values, {
-      onSuccess() {
+    mutation.mutateAsync(form.values).then(
+      () => {
         showToast(t('post.sent'));
-        returnToBusiness();
+        if (navigation.isFocused()) returnToBusiness();
       },
-      onError: (error) => form.setErrors(translateRefusal(error)),
-    });
+      (error: unknown) => {
+        if (navigation.isFocused()) form.setErrors(translateRefusal(error));
+        else showToast(describeFailure(error));
+      },
+    );
   }
 
   const storeDraft = useEffectEvent((values: PostValues) =>
@@ -86,12 +96,8 @@ export function PostForm({ business, post, baseValues, onStartOver }: PostFormPr
         label={t('post.submit')}
         fieldLabels={Object.fromEntries(VALIDATED_FIELDS.map((name) => [name, t(`post.${name}`)]))}
         loading={mutation.isPending}
-        disabled={isPublished && !draft.exists}
-        error={
-          mutation.isError
-            ? t('post.draftKept', { error: getErrorMessage(mutation.error) })
-            : undefined
-        }
+        disabled={isPickingPhoto || (isPublished && !draft.exists)}
+        error={mutation.isError ? describeFailure(mutation.error) : undefined}
       />
     </>
   );

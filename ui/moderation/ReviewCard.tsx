@@ -16,7 +16,7 @@ import { StatusChip } from '../business/StatusChip';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
-import { PostArtwork } from '../posts/PostArtwork';
+import { PostPhoto } from '../posts/PostPhoto';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { ReviewHistory } from './ReviewHistory';
@@ -25,8 +25,6 @@ interface ReviewCardProps {
   item: ReviewItem;
   onAskReason: (action: ActionWithReason) => void;
 }
-
-const COVER_HEIGHT = 184;
 
 function PostContent({ post }: Pick<ReviewItem, 'post'>) {
   const { t } = useTranslation(['moderation', 'posts']);
@@ -117,9 +115,7 @@ export function ReviewCard(props: ReviewCardProps) {
   const openReports = reports.filter((group) => group.isOpen);
   return (
     <Card testID="review-card" padded={false}>
-      {post.image && (
-        <PostArtwork post={post} variant="cover" height={COVER_HEIGHT} contentFit="contain" />
-      )}
+      {post.image && <PostPhoto post={post} />}
       <View style={styles.body}>
         <PostContent post={post} />
         {openReports.length > 0 && (

@@ -1,5 +1,5 @@
-import { Image } from 'expo-image';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Image, type ImageProps } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
 
 import type { PostSummary } from '../../core/posts';
 import { useApi } from '../../state/session';
@@ -12,9 +12,9 @@ interface PostArtworkProps {
   /** A `thumbnail` is square and loads the small image; a `cover` fills its parent's width. */
   variant: 'thumbnail' | 'cover';
   height: number;
-  /** `contain` shows the whole photo, which a review needs. Defaults to cropping. */
+  /** `contain` shows the whole photo. Defaults to cropping. */
   contentFit?: 'cover' | 'contain';
-  style?: StyleProp<ViewStyle>;
+  onLoad?: ImageProps['onLoad'];
 }
 
 const RING_DIAMETERS = [400, 280, 160];
@@ -49,7 +49,7 @@ export function PostArtwork({
   variant,
   height,
   contentFit = 'cover',
-  style,
+  onLoad,
 }: PostArtworkProps) {
   const api = useApi();
   const { icon, tone } = categoryStyles[post.category];
@@ -58,7 +58,7 @@ export function PostArtwork({
   const imagePath = isCover ? post.image?.url : post.image?.thumbnailUrl;
   const shape = isCover ? { height } : { height, width: height, borderRadius: radius.image };
   return (
-    <View aria-hidden style={[styles.artwork, shape, { backgroundColor: tint }, style]}>
+    <View aria-hidden style={[styles.artwork, shape, { backgroundColor: tint }]}>
       {isCover && <CoverOrnaments kind={post.kind} color={text} />}
       <Icon name={icon} size={Math.min(height * 0.56, 84)} tintColor={text} weight="duotone" />
       {imagePath && (
@@ -66,6 +66,7 @@ export function PostArtwork({
           source={api.getImageSource(imagePath)}
           recyclingKey={imagePath}
           contentFit={contentFit}
+          onLoad={onLoad}
           transition={motion.fadeDurationMs}
           style={[StyleSheet.absoluteFill, contentFit === 'contain' && { backgroundColor: tint }]}
         />

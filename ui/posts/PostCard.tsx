@@ -28,7 +28,7 @@ export function PromotedChip({ style }: { style?: StyleProp<ViewStyle> }) {
 }
 
 /** The Promoted tag in the corner of a cover, on the card colour to stand out from any photo. */
-export function CoverPromotedChip() {
+function CoverPromotedChip() {
   const { palette } = useAppTheme();
   return <PromotedChip style={[styles.coverChip, { backgroundColor: palette.card }]} />;
 }

@@ -15,9 +15,10 @@ import { SectionHeader } from '../SectionHeader';
 import { Text } from '../Text';
 import { categoryStyles } from './categoryStyles';
 import { PostArtwork } from './PostArtwork';
-import { CoverPromotedChip } from './PostCard';
+import { PromotedChip } from './PostCard';
+import { PostPhoto } from './PostPhoto';
 
-const COVER_HEIGHTS = { photo: 220, drawing: 150 };
+const DRAWING_HEIGHT = 150;
 const MAP_HEIGHT = 190;
 
 function SummaryCard({ post }: { post: Post }) {
@@ -26,12 +27,11 @@ function SummaryCard({ post }: { post: Post }) {
   const distance = formatDistance(getDistanceKm(useArea(), post), language);
   return (
     <Card padded={false}>
-      <PostArtwork
-        post={post}
-        variant="cover"
-        height={COVER_HEIGHTS[post.image ? 'photo' : 'drawing']}
-      />
-      {post.kind === 'offer' && <CoverPromotedChip />}
+      {post.image ? (
+        <PostPhoto post={post} />
+      ) : (
+        <PostArtwork post={post} variant="cover" height={DRAWING_HEIGHT} />
+      )}
       <View style={styles.section}>
         <Text role="heading" variant="statistic">
           {post.title}
@@ -47,6 +47,7 @@ function SummaryCard({ post }: { post: Post }) {
             icon={categoryStyles[post.category].icon}
             label={t(`categories.${post.category}`)}
           />
+          {post.kind === 'offer' && <PromotedChip />}
         </View>
       </View>
     </Card>

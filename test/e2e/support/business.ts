@@ -7,10 +7,10 @@ export async function pickDate(page, t, field, dayCount) {
   await page.getByRole('button', { name: t('done'), exact: true }).click();
 }
 
-export async function pickPhoto(page, t, filePath = SAMPLE_IMAGE_PATH) {
+export async function pickPhoto(page, t, file = SAMPLE_IMAGE_PATH) {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: t('business:photo.add') }).click();
-  await (await fileChooser).setFiles(filePath);
+  await (await fileChooser).setFiles(file);
 }
 
 export function getTitleInput(page, t) {
