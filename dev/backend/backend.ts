@@ -37,6 +37,7 @@ export type Account = TestLogin & OperationResult<'create_session'> & { api: Api
 
 /** The real server, configured against the stand-in service. */
 export interface Backend {
+  serverUrl: string;
   databaseUrl: string;
   serverPid: number;
   standIns: StandInService;
@@ -94,6 +95,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   }
 
   return {
+    serverUrl,
     databaseUrl: options.databaseUrl,
     serverPid: server.pid,
     standIns,

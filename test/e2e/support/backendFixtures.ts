@@ -1,19 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 
 import { test as base } from '@playwright/test';
 
-import { startBackend, type Account, type Backend } from '../../../dev/backend/backend';
-import {
-  dropDatabase,
-  ensureDatabase,
-  replaceDatabaseName,
-  runSql,
-} from '../../../dev/backend/database';
-import { getDatabaseUrl } from '../../../dev/backend/environment';
-import { checkFreePort } from '../../../dev/backend/ports';
+import type { Account, Backend } from '../../../dev/backend/backend';
+import { runSql } from '../../../dev/backend/database';
+import { runWithTemporaryBackend } from '../../../dev/backend/temporaryBackend';
 import { seedSampleData } from '../../../dev/sample-data';
 import type { Overrides } from '../../../dev/stand-ins/overrides';
 import { areas } from './areas';
@@ -48,35 +39,19 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   backend: [
     async ({ hasSampleData, serverLog }, provide) => {
-      const databaseName = `aaspaas_e2e_${randomUUID().slice(0, 8)}`;
-      const databaseUrl = replaceDatabaseName(getDatabaseUrl(), databaseName);
-      const dataDirectory = await mkdtemp(path.join(tmpdir(), 'aaspaas-e2e-'));
-      await ensureDatabase(databaseUrl);
-      let backend: Backend | undefined;
+      const options = {
+        previewDirectory: PREVIEW_DIRECTORY,
+        cityNames: Object.values(areas).map(({ city }) => city),
+        onLogLine: (line: string) => serverLog.push(line),
+      };
       try {
-        backend = await startBackend({
-          databaseUrl,
-          serverPort: await checkFreePort(0),
-          standIns: {
-            port: await checkFreePort(0),
-            // Every run sees the same stories at the same ages.
-            storyCycleEpoch: Date.now(),
-            previewDirectory: PREVIEW_DIRECTORY,
-          },
-          dataDirectory,
-          cityNames: Object.values(areas).map(({ city }) => city),
-          environment: {},
-          onLogLine: (line) => serverLog.push(line),
+        await runWithTemporaryBackend(options, async (backend) => {
+          if (hasSampleData) await seedSampleData(backend);
+          await provide(backend);
         });
-        if (hasSampleData) await seedSampleData(backend);
-        await provide(backend);
       } catch (error) {
         console.error(serverLog.join('\n'));
         throw error;
-      } finally {
-        await backend?.stop();
-        await dropDatabase(databaseUrl);
-        await rm(dataDirectory, { recursive: true });
       }
     },
     { scope: 'worker', timeout: BACKEND_TIMEOUT_MS },
