@@ -10,6 +10,8 @@ pub mod deletion;
 pub mod directory;
 pub mod error;
 pub mod extract;
+#[cfg(test)]
+mod fuzzer;
 pub mod geo;
 pub mod http;
 pub mod jobs;

@@ -7,6 +7,8 @@ mod city_list;
 mod commands;
 mod config;
 mod fetcher;
+#[cfg(test)]
+mod fuzz_targets;
 mod grouping;
 mod headline_id;
 mod identity;

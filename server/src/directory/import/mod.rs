@@ -1,5 +1,7 @@
 //! The `import-directory` command: reads a file, merges it with the stored entries and reports.
 
+#[cfg(test)]
+mod fuzz_targets;
 mod hospitals;
 mod listing;
 mod merge;

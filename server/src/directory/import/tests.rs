@@ -8,9 +8,9 @@ use super::parse_file;
 use super::rows::{ImportFile, ImportRow, RowIssue};
 use crate::geo::Point;
 
-const SHEET: &str = include_str!("../../../tests/fixtures/directory/sheet.csv");
-const HOSPITALS: &str = include_str!("../../../tests/fixtures/directory/hospitals.csv");
-const OVERPASS: &str = include_str!("../../../tests/fixtures/directory/overpass.geojson");
+pub const SHEET: &str = include_str!("../../../tests/fixtures/directory/sheet.csv");
+pub const HOSPITALS: &str = include_str!("../../../tests/fixtures/directory/hospitals.csv");
+pub const OVERPASS: &str = include_str!("../../../tests/fixtures/directory/overpass.geojson");
 
 fn parse_text(text: &str) -> ImportFile {
     parse_file(text.as_bytes(), &ProgressBar::hidden()).unwrap()
