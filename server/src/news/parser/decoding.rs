@@ -14,9 +14,11 @@ static DECLARED_ENCODING: LazyLock<bytes::Regex> = LazyLock::new(|| {
 });
 
 /// feed-rs 3.0.0 panics on an encoding declared after the first 64 bytes, guesses UTF-16 from NUL
-/// characters, and needs quadratic memory for nested `xml:base` attributes.
+/// characters, and needs quadratic memory for nested `xml:base` attributes. Its Media RSS parser
+/// overflows the stack on nested groups and copies an item's media data into each group; without
+/// their namespace, those elements are skipped.
 static UNSAFE_SYNTAX: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(r#"<\?xml[^>]*>?|\x00|xml:base\s*=\s*(?:"[^"]*"|'[^']*')"#)
+    Regex::new(r#"<\?xml[^>]*>?|\x00|xml:base\s*=\s*(?:"[^"]*"|'[^']*')|search\.yahoo\.com/mrss/"#)
         .expect("the unsafe syntax pattern is valid")
 });
 

@@ -308,6 +308,21 @@ fn rejects_deeply_nested_elements() {
 }
 
 #[test]
+fn skips_deeply_nested_media_groups() {
+    let groups = "<m:group>".repeat(20_000) + &"</m:group>".repeat(20_000);
+    for namespace in [
+        "http://search.yahoo.com/mrss/",
+        "http://search.yahoo.com/mrss&#47;",
+    ] {
+        let media = format!(r#"<m:group xmlns:m="{namespace}">{groups}</m:group>"#);
+
+        let item = parse_item(&format!("<title>Road shut</title>{media}{LINK}"));
+
+        assert_eq!(item.title, "Road shut");
+    }
+}
+
+#[test]
 fn does_not_expand_declared_entities() {
     let document = build_document(&[&format!("<title>Road &name;</title>{LINK}")]);
     let document = document.replace("<rss", r#"<!DOCTYPE rss [<!ENTITY name "shut">]><rss"#);
