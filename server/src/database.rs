@@ -8,7 +8,15 @@ use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
 use sqlx::{ConnectOptions, Connection, PgPool};
 
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
-const STATEMENT_TIMEOUT: &str = "20s";
+const SESSION_SETTINGS: [(&str, &str); 2] = [
+    ("statement_timeout", "20s"),
+    // Releases the locks of a replica that became unreachable inside a transaction.
+    ("idle_in_transaction_session_timeout", "2min"),
+];
+/// SQLSTATE classes: connection exception, transaction rollback, insufficient resources, object not
+/// in prerequisite state, operator intervention. 25006 is a write to a demoted primary, and 25P03
+/// an idle transaction that was ended.
+const TRANSIENT_SQLSTATE_PREFIXES: [&str; 7] = ["08", "40", "53", "55", "57", "25006", "25P03"];
 
 #[derive(Debug, Clone, clap::Args)]
 pub struct DatabaseConfig {
@@ -42,5 +50,22 @@ pub async fn connect_and_migrate(config: &DatabaseConfig) -> anyhow::Result<PgPo
     Ok(PgPoolOptions::new()
         .max_connections(config.database_pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
-        .connect_lazy_with(options.options([("statement_timeout", STATEMENT_TIMEOUT)])))
+        .connect_lazy_with(options.options(SESSION_SETTINGS)))
+}
+
+/// Returns whether repeating the failed statement later may succeed.
+pub fn is_transient_error(error: &sqlx::Error) -> bool {
+    use sqlx::Error::{Database, Io, PoolClosed, PoolTimedOut, Protocol, Tls};
+
+    match error {
+        Database(error) => error.code().is_some_and(|sqlstate| {
+            TRANSIENT_SQLSTATE_PREFIXES
+                .iter()
+                .any(|prefix| sqlstate.starts_with(prefix))
+        }),
+        _ => matches!(
+            error,
+            Io(_) | Tls(_) | Protocol(_) | PoolTimedOut | PoolClosed
+        ),
+    }
 }

@@ -13,6 +13,9 @@ use tokio::time::MissedTickBehavior;
 use crate::state::AppState;
 use crate::{accounts, brief, deletion, news, notifications, posts, rate_limit};
 
+/// Ends a run that waits on a half-open database connection, which would otherwise stop its job.
+const RUN_TIMEOUT: Duration = Duration::from_mins(10);
+
 fn list_jobs() -> Vec<Job> {
     vec![
         Job::new(
@@ -96,11 +99,8 @@ impl Job {
         interval.set_missed_tick_behavior(MissedTickBehavior::Delay);
         loop {
             interval.tick().await;
-            let run = AssertUnwindSafe((self.function)(state.clone())).catch_unwind();
-            if let Err(error) = run
-                .await
-                .unwrap_or_else(|_| Err(anyhow!("the job panicked")))
-            {
+            let run = (self.function)(state.clone());
+            if let Err(error) = supervise_run(run, RUN_TIMEOUT).await {
                 metrics::counter!("job_failures_total", "job" => self.name).increment(1);
                 tracing::error!(
                     job = self.name,
@@ -109,5 +109,35 @@ impl Job {
                 );
             }
         }
+    }
+}
+
+/// Converts a panic of `run`, or its exceeding `timeout`, to an error.
+async fn supervise_run(
+    run: impl Future<Output = anyhow::Result<()>>,
+    timeout: Duration,
+) -> anyhow::Result<()> {
+    tokio::time::timeout(timeout, AssertUnwindSafe(run).catch_unwind())
+        .await
+        .map_err(|_| anyhow!("the job timed out after {timeout:?}"))?
+        .map_err(|_| anyhow!("the job panicked"))?
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[tokio::test]
+    async fn stalled_run_fails() {
+        let result = supervise_run(std::future::pending(), Duration::ZERO).await;
+
+        assert!(result.unwrap_err().to_string().contains("timed out"));
+    }
+
+    #[tokio::test]
+    async fn panicking_run_fails() {
+        let result = supervise_run(async { panic!() }, RUN_TIMEOUT).await;
+
+        assert!(result.unwrap_err().to_string().contains("panicked"));
     }
 }

@@ -7,31 +7,35 @@ use axum::extract::rejection::{BytesRejection, JsonRejection, PathRejection, Que
 use axum::http::StatusCode;
 
 use super::{ApiError, ErrorCode, FieldError, FieldErrorCode};
+use crate::database::is_transient_error;
 
-/// SQLSTATE classes of transient failures: connection exception, transaction rollback,
-/// insufficient resources, object not in prerequisite state, operator intervention.
-const TRANSIENT_SQLSTATE_CLASSES: [&str; 5] = ["08", "40", "53", "55", "57"];
 /// SQLSTATE codes for a value that PostgreSQL cannot store: a NUL byte in `text` or `jsonb`,
 /// a number or a timestamp out of range.
 const UNSTORABLE_VALUE_SQLSTATES: [&str; 4] = ["22021", "22P05", "22003", "22008"];
+/// The endings of the names of the foreign keys that reference the requesting account.
+/// `moderation_decisions.owner_id` references another account.
+const ACCOUNT_CONSTRAINT_SUFFIXES: [&str; 6] = [
+    "account_id_fkey",
+    "author_id_fkey",
+    "moderator_id_fkey",
+    "businesses_owner_id_fkey",
+    "post_images_owner_id_fkey",
+    "reporter_id_fkey",
+];
 
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
-        use sqlx::Error::{Io, PoolClosed, PoolTimedOut, Protocol, Tls};
-
-        let sqlstate = error
-            .as_database_error()
+        let database_error = error.as_database_error();
+        let sqlstate = database_error
             .and_then(|error| error.code())
             .unwrap_or_default();
-        let is_transient = matches!(
-            error,
-            Io(_) | Tls(_) | Protocol(_) | PoolTimedOut | PoolClosed
-        ) || TRANSIENT_SQLSTATE_CLASSES
-            .iter()
-            .any(|class| sqlstate.starts_with(class));
 
-        if is_transient {
+        if is_transient_error(&error) {
             Self::unavailable(error)
+        } else if let Some(violation) =
+            database_error.filter(|error| error.is_foreign_key_violation())
+        {
+            from_foreign_key_violation(violation.constraint().unwrap_or_default())
         } else if UNSTORABLE_VALUE_SQLSTATES.contains(&sqlstate.as_ref()) {
             from_rejection(
                 StatusCode::UNPROCESSABLE_ENTITY,
@@ -86,6 +90,18 @@ impl From<QueryRejection> for ApiError {
 impl From<PathRejection> for ApiError {
     fn from(_: PathRejection) -> Self {
         Self::not_found("resource")
+    }
+}
+
+/// The referenced row was deleted while the request ran. Returns the error that a later request would get.
+fn from_foreign_key_violation(constraint: &str) -> ApiError {
+    if ACCOUNT_CONSTRAINT_SUFFIXES
+        .iter()
+        .any(|suffix| constraint.ends_with(suffix))
+    {
+        ApiError::unauthorized()
+    } else {
+        ApiError::not_found("resource")
     }
 }
 

@@ -19,6 +19,10 @@ pub struct FeedConfig {
     #[arg(long, env, default_value_t = 900, value_parser = value_parser!(u32).range(1..=21_600))]
     pub feed_poll_interval_seconds: u32,
 
+    /// Seconds allowed for one request, from connecting to the last byte of the body.
+    #[arg(long, env, default_value_t = 20, value_parser = value_parser!(u64).range(1..=120))]
+    pub feed_timeout_seconds: u64,
+
     /// Maximum number of feeds that this process polls at once.
     #[arg(long, env, default_value_t = 16, value_parser = value_parser!(u16).range(1..))]
     pub feed_concurrency: u16,

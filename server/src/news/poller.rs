@@ -2,7 +2,7 @@
 
 use std::collections::HashMap;
 use std::sync::Arc;
-use std::time::Instant;
+use std::time::{Duration, Instant};
 
 use chrono::TimeDelta;
 use futures::future::join_all;
@@ -12,13 +12,14 @@ use url::Origin;
 
 use super::FeedConfig;
 use super::catalog::{Catalog, Feed};
-use super::fetcher::{FETCH_TIMEOUT, FetchError, FetchOutcome, Fetcher};
+use super::fetcher::{FetchError, FetchOutcome, Fetcher};
 use super::identity::hash_parts;
 use super::ingest::{NewHeadline, collect_changes};
 use super::parser::parse_feed;
 use super::schedule::{self, FeedVersion, Schedule};
 use super::store::store_headlines;
 use crate::compute;
+use crate::database::is_transient_error;
 use crate::time::Clock;
 
 /// A due feed that has waited this long for a permit is left to the next run. Runs do not overlap,
@@ -77,7 +78,10 @@ impl Poller {
             catalog,
             pool,
             clock,
-            fetcher: Fetcher::new(config.feed_allow_private_addresses, FETCH_TIMEOUT)?,
+            fetcher: Fetcher::new(
+                config.feed_allow_private_addresses,
+                Duration::from_secs(config.feed_timeout_seconds),
+            )?,
             poll_interval: TimeDelta::seconds(config.feed_poll_interval_seconds.into()),
             permits: Semaphore::new(config.feed_concurrency.into()),
             host_permits,
@@ -145,6 +149,8 @@ impl Poller {
         record_poll(feed, &result, started_at);
         match result {
             Ok(headline_count) => Ok(PollOutcome::Succeeded { headline_count }),
+            // The publisher is not at fault, so the poll is repeated when its lease expires.
+            Err(error) if error.downcast_ref().is_some_and(is_transient_error) => Err(error),
             Err(error) => {
                 self.handle_failure(feed, schedule, &error).await?;
                 Ok(PollOutcome::Failed)

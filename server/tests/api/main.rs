@@ -7,6 +7,7 @@ mod contacts;
 mod deletion;
 mod directory;
 mod directory_import;
+mod faults;
 mod google_sign_in;
 mod http;
 mod moderation;

@@ -1,88 +1,19 @@
 //! Tests of the `serve` command as a process.
 
-use std::process::Stdio;
-
-use serde_json::{Value, json};
-use sqlx::{ConnectOptions, PgPool};
-use tokio::io::{AsyncBufReadExt, AsyncReadExt, AsyncWriteExt, BufReader, Lines};
+use serde_json::json;
+use sqlx::PgPool;
+use tokio::io::{AsyncReadExt, AsyncWriteExt};
 use tokio::net::TcpStream;
-use tokio::process::{Child, ChildStderr, Command};
+use tokio::process::Command;
 
 use crate::support::TestApp;
-use crate::support::google::CLIENT_ID;
-
-fn build_command(app: &TestApp) -> Command {
-    let catalog_path = app.image_directory.path().join("feeds.csv");
-    let catalog = format!(
-        "publisher,language,city,state,url\nHerald,en,Lucknow,,{}/feed\n",
-        app.google.uri()
-    );
-    std::fs::write(&catalog_path, catalog).unwrap();
-
-    let mut command = Command::new(env!("CARGO_BIN_EXE_aaspaas-server"));
-    command
-        .arg("serve")
-        .env(
-            "DATABASE_URL",
-            app.state.pool.connect_options().to_url_lossy().as_str(),
-        )
-        .env("BIND_ADDRESS", "127.0.0.1:0")
-        .env("METRICS_BIND_ADDRESS", "127.0.0.1:0")
-        .env("GOOGLE_CLIENT_IDS", CLIENT_ID)
-        .env("GOOGLE_JWKS_URL", app.google.uri())
-        .env("FEED_CATALOG_PATH", catalog_path)
-        .env("IMAGE_STORE_URL", app.image_directory.path())
-        .env("RUST_LOG", "aaspaas_server::http=debug")
-        .stderr(Stdio::piped())
-        .kill_on_drop(true);
-    command
-}
-
-struct ServerProcess {
-    child: Child,
-    log: Lines<BufReader<ChildStderr>>,
-    metrics_address: String,
-    api_address: String,
-}
-
-async fn read_log_entry(log: &mut Lines<BufReader<ChildStderr>>) -> Value {
-    let line = log.next_line().await.unwrap().expect("the server exited");
-    serde_json::from_str(&line).expect(&line)
-}
-
-impl ServerProcess {
-    async fn start(app: &TestApp) -> Self {
-        let mut child = build_command(app).spawn().unwrap();
-        let mut log = BufReader::new(child.stderr.take().unwrap()).lines();
-        let mut read_address = async || {
-            read_log_entry(&mut log).await["address"]
-                .as_str()
-                .unwrap()
-                .to_owned()
-        };
-        Self {
-            metrics_address: read_address().await,
-            api_address: read_address().await,
-            child,
-            log,
-        }
-    }
-}
-
-async fn send_get(address: &str, path: &str) -> reqwest::Response {
-    let client = reqwest::Client::builder().no_proxy().build().unwrap();
-    client
-        .get(format!("http://{address}{path}"))
-        .send()
-        .await
-        .unwrap()
-}
+use crate::support::process::{ServerProcess, build_serve_command};
 
 #[sqlx::test]
 async fn invalid_setting_stops_the_server_and_is_named(pool: PgPool) {
     let app = TestApp::start(pool).await;
 
-    let output = build_command(&app)
+    let output = build_serve_command(&app)
         .env("RATE_LIMIT_PER_MINUTE", "0")
         .output()
         .await
@@ -97,12 +28,8 @@ async fn metrics_are_served_only_on_their_own_address(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let server = ServerProcess::start(&app).await;
 
-    let public_status = send_get(&server.api_address, "/metrics").await.status();
-    let metrics = send_get(&server.metrics_address, "/metrics")
-        .await
-        .text()
-        .await
-        .unwrap();
+    let public_status = server.send_get("/metrics").await.status();
+    let metrics = server.fetch_metrics().await;
 
     assert_eq!(public_status, 404);
     assert!(
@@ -118,10 +45,10 @@ async fn log_has_no_successful_request_and_no_query_string(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let mut server = ServerProcess::start(&app).await;
 
-    send_get(&server.api_address, "/health").await;
-    send_get(&server.api_address, "/me?neighbourhood=Aliganj").await;
+    server.send_get("/health").await;
+    server.send_get("/me?neighbourhood=Aliganj").await;
 
-    let entry = read_log_entry(&mut server.log).await;
+    let entry = server.read_log_entry().await;
     assert_eq!(entry["route"], "/me");
     assert!(!entry.to_string().contains("Aliganj"));
 }
@@ -146,10 +73,7 @@ async fn sigterm_completes_the_request_in_flight(pool: PgPool) {
         .status()
         .await
         .unwrap();
-    assert_eq!(
-        read_log_entry(&mut server.log).await["message"],
-        "shutting down"
-    );
+    assert_eq!(server.read_log_entry().await["message"], "shutting down");
     connection.write_all(body.as_bytes()).await.unwrap();
 
     let mut response = String::new();

@@ -20,8 +20,6 @@ use url::{Origin, Url};
 
 use self::address_guard::{PrivateAddressError, PublicAddressResolver, check_url};
 
-/// The limit on one request, from connecting to the last byte of the body.
-pub const FETCH_TIMEOUT: Duration = Duration::from_secs(20);
 /// The limit on a body after decompression.
 pub const MAX_BODY_BYTES: usize = 5 * 1024 * 1024;
 const MAX_REDIRECT_COUNT: usize = 5;

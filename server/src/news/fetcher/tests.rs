@@ -7,6 +7,8 @@ use wiremock::{Mock, MockServer, ResponseTemplate};
 
 use super::*;
 
+const FETCH_TIMEOUT: Duration = Duration::from_secs(20);
+
 async fn start_publisher(routes: &[(&str, ResponseTemplate)]) -> MockServer {
     let server = MockServer::start().await;
     for (route, response) in routes {

@@ -4,4 +4,4 @@ mod failures;
 mod feedback;
 mod quotas;
 mod sharing;
-mod support;
+pub mod support;

@@ -5,6 +5,7 @@ mod assertions;
 mod clock;
 pub mod google;
 pub mod posts;
+pub mod process;
 
 pub use self::app::TestApp;
 pub use self::app::TestUser;
