@@ -35,7 +35,9 @@ export function useNotificationSync() {
     queryKey: [...SYNC_QUERY_KEY, city, state, language],
     staleTime: 0,
     gcTime: 0,
-    refetchInterval: (isUnsent || needsPolling(preferences)) && FOREGROUND_POLL_INTERVAL_MS,
+    refetchInterval: (query) =>
+      (query.state.error !== null || isUnsent || needsPolling(preferences)) &&
+      FOREGROUND_POLL_INTERVAL_MS,
     queryFn: async ({ signal }) => {
       const { storage } = services;
       do {

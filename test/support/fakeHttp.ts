@@ -11,10 +11,17 @@ class FakeResponse {
   ) {}
 }
 
-export const respondWith = (status, data?, headers?) => new FakeResponse(status, data, headers);
+export const respondWith = (status, data: unknown = '', headers?) =>
+  new FakeResponse(status, data, headers);
 
 export const respondWithProblem = (status, code, errors = []) =>
   respondWith(status, { title: code, status, code, detail: code, errors });
+
+/** A handler that never responds, so that the request ends only by its own timeout. */
+export const stallRequest = ({ timeout }) =>
+  new Promise((_resolve, reject) => {
+    if (timeout) setTimeout(reject, timeout, new AxiosError('Timeout', AxiosError.ETIMEDOUT));
+  });
 
 /** The id of the API operation that `config` calls, or its URL for any other service. */
 function getRequestName({ method, url }) {
@@ -39,7 +46,8 @@ export function createFakeHttp(handlers) {
     const name = getRequestName(config);
     const isJson = typeof config.data === 'string';
     const body = isJson ? JSON.parse(config.data) : config.data;
-    const request = { name, url: config.url, query: config.params, headers: config.headers, body };
+    const { url, params: query, headers, timeout } = config;
+    const request = { name, url, query, headers, body, timeout };
     requests.push(request);
     if (!(name in handlers) || !isFakeNetworkConnected()) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
