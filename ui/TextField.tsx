@@ -79,5 +79,11 @@ export function FormTextField({ name, ...props }: FormTextFieldProps) {
 const styles = StyleSheet.create({
   outline: { borderRadius: radius.field },
   singleLine: { height: 52 },
-  multiline: { minHeight: 112, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 112,
+    lineHeight: 25,
+    paddingTop: 14,
+    paddingBottom: 14,
+    textAlignVertical: 'top',
+  },
 });

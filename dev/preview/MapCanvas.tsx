@@ -31,6 +31,7 @@ export function BrowserMapCanvas({ mapStyle, center: [lon, lat], zoom }: MapCanv
       attributionControl: false,
       fadeDuration: 0,
     });
+    container.setAttribute('data-testid', 'rendering-map');
     map.once('idle', () => container.setAttribute('data-testid', 'rendered-map'));
     return () => map.remove();
   }, [mapStyle, lon, lat, zoom]);

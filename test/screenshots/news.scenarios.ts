@@ -107,7 +107,11 @@ defineScenario('news-other-language-offer', async ({ app, page, overrides, t, la
 });
 
 defineScenario('news-other-language', async ({ app, page, account, overrides, language }) => {
-  const query = { city: 'Lucknow', language: language === 'en' ? 'hi' : 'en' };
+  const query = {
+    city: 'Lucknow',
+    neighbourhood: 'Gomti Nagar',
+    language: language === 'en' ? 'hi' : 'en',
+  };
   const { headlines } = await account.api.call('list_headlines', { query });
   const body = buildHeadlineList(headlines, [query.language]);
   overrides.add({ path: HEADLINES_PATH, response: { body } });

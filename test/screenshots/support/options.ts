@@ -16,7 +16,7 @@ function selectValues<Value>(name: string, list: string | undefined, allowed: re
   });
 }
 
-/** Parses the arguments of `npm run screenshots` into a scenario pattern and its variants. */
+/** Parses the arguments of `npm run screenshots`. */
 export function parseOptions(args: string[]) {
   const { values } = parseArgs({
     args,
@@ -29,16 +29,17 @@ export function parseOptions(args: string[]) {
       'large-text': { type: 'boolean', default: false },
     },
   });
-  const hasLargeText = values['large-text'];
-  const variants = selectValues('language', values.language, LANGUAGES).flatMap((language) =>
-    selectValues('theme', values.theme, THEMES).flatMap((colorScheme) =>
-      selectValues('width', values.width, WIDTHS).map((width) => ({
-        name: `${language}-${colorScheme}-${width}${hasLargeText ? '-large' : ''}`,
-        language,
-        colorScheme,
-        viewport: { width, height: Number(values.height ?? HEIGHT_BY_WIDTH[width]) },
-      })),
-    ),
+  const displays = selectValues('theme', values.theme, THEMES).flatMap((colorScheme) =>
+    selectValues('width', values.width, WIDTHS).map((width) => ({
+      name: `${colorScheme}-${width}`,
+      colorScheme,
+      viewport: { width, height: Number(values.height ?? HEIGHT_BY_WIDTH[width]) },
+    })),
   );
-  return { scenarioPattern: new RegExp(values.scenario), variants, hasLargeText };
+  return {
+    scenarioPattern: new RegExp(values.scenario),
+    languages: selectValues('language', values.language, LANGUAGES),
+    displays,
+    hasLargeText: values['large-text'],
+  };
 }

@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+import type { Page } from '@playwright/test';
+
 import { ROOT_DIRECTORY } from '../../../dev/backend/paths';
 import { test as base } from '../../e2e/support/fixtures';
 import { parseOptions } from './options';
@@ -8,6 +10,7 @@ const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const LARGE_TEXT_SCALE = 1.3;
 
 const options = parseOptions(JSON.parse(process.env.SCREENSHOT_ARGUMENTS ?? '[]'));
+const [firstDisplay, ...otherDisplays] = options.displays;
 
 /** Runs in the page. A browser has no system font scale, so this does what a phone would. */
 function scaleText(scale: number) {
@@ -35,19 +38,31 @@ async function waitUntilPainted() {
     await new Promise(requestAnimationFrame);
 }
 
+async function saveScreenshot(page: Page, name: string) {
+  await page.evaluate(waitUntilPainted);
+  await page.getByTestId('rendering-map').waitFor({ state: 'detached' });
+  await page.screenshot({
+    path: path.join(OUTPUT_DIRECTORY, `${name}.png`),
+    animations: 'disabled',
+  });
+}
+
 const test = base.extend<{ screenshotCapture: void }>({
   screenshotCapture: [
     // Depending on `app` and `overrides` orders the capture before their teardown.
     async ({ page, app: _app, overrides: _overrides }, provide, testInfo) => {
       await provide();
       if (testInfo.status !== 'passed') return;
-      await page.evaluate(waitUntilPainted);
+      // The first display comes last, because the large text that follows it cannot be undone.
+      for (const display of [...otherDisplays, firstDisplay]) {
+        await page.emulateMedia({ colorScheme: display.colorScheme });
+        await page.setViewportSize(display.viewport);
+        await saveScreenshot(page, `${testInfo.title}-${display.name}`);
+      }
       if (options.hasLargeText) {
         await page.evaluate(scaleText, LARGE_TEXT_SCALE);
-        await page.evaluate(waitUntilPainted);
+        await saveScreenshot(page, `${testInfo.title}-${firstDisplay.name}-large`);
       }
-      const filePath = path.join(OUTPUT_DIRECTORY, `${testInfo.title}.png`);
-      await page.screenshot({ path: filePath, animations: 'disabled' });
     },
     { auto: true },
   ],
@@ -55,14 +70,15 @@ const test = base.extend<{ screenshotCapture: void }>({
 
 /**
  * Declares one screen state. `arrange` takes the end-to-end fixtures and returns once the state
- * is visible; the page is then saved as `screenshots/<name>.<variant>.png` for every variant.
+ * is visible; the page is then saved in `screenshots/` once for every theme and width.
  */
 export function defineScenario(name: string, arrange: Parameters<typeof test>[2]) {
   if (!options.scenarioPattern.test(name)) return;
-  for (const { name: variantName, ...variant } of options.variants) {
+  const { colorScheme, viewport } = firstDisplay;
+  for (const language of options.languages) {
     test.describe(() => {
-      test.use(variant);
-      test(`${name}.${variantName}`, arrange);
+      test.use({ language, colorScheme, viewport });
+      test(`${name}.${language}`, arrange);
     });
   }
 }
