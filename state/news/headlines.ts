@@ -10,12 +10,7 @@ import {
   mutedWordsValue,
   otherLanguageAreaIdsValue,
 } from '../../core/news/preferences';
-import {
-  buildStories,
-  createHiddenHeadlineMatcher,
-  type Headline,
-  type Story,
-} from '../../core/news/stories';
+import { buildStories, createHiddenHeadlineMatcher, type Story } from '../../core/news/stories';
 import { MINUTE_MS } from '../../core/time';
 import { useArea } from '../area';
 import { useLanguage } from '../language';
