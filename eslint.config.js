@@ -54,6 +54,13 @@ module.exports = defineConfig([
             message: 'The package root bundles every icon or font; import one subpath.',
             allowTypeImports: true,
           })),
+          patterns: [
+            {
+              regex: '^react-native-paper$',
+              importNames: ['MD3DarkTheme', 'MD3LightTheme'],
+              message: "Paper's Babel plugin cannot map it, so it bundles every component.",
+            },
+          ],
         },
       ],
       // Flags the documented default imports of fast-check, dayjs and axios.

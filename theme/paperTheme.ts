@@ -1,10 +1,4 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 import { palettes, type ColorScheme, type Palette } from './palette';
 import { getFontStyle, type Script, type TextVariant } from './typography';
@@ -50,6 +44,8 @@ function createPaperColors(palette: Palette): Partial<MD3Theme['colors']> {
     onSurface: palette.heading,
     surfaceVariant: palette.control,
     onSurfaceVariant: palette.muted,
+    surfaceDisabled: palette.control,
+    onSurfaceDisabled: palette.muted,
     inverseSurface: palette.heading,
     inverseOnSurface: palette.page,
     inversePrimary: tones.accent.tint,
@@ -62,9 +58,11 @@ function createPaperColors(palette: Palette): Partial<MD3Theme['colors']> {
     secondaryContainer: tones.accent.tint,
     onSecondaryContainer: tones.accent.text,
     tertiary: palette.notice,
+    onTertiary: palette.onAccent,
     tertiaryContainer: tones.notice.tint,
     onTertiaryContainer: tones.notice.text,
     error: palette.danger,
+    onError: palette.onAccent,
     errorContainer: tones.danger.tint,
     onErrorContainer: tones.danger.text,
     outline: palette.fieldBorder,
@@ -85,12 +83,12 @@ export function createPaperTheme(
   colorScheme: ColorScheme,
   language: keyof typeof scriptByLanguage,
 ): AppTheme {
-  const baseTheme = colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const palette = palettes[colorScheme];
   const script = scriptByLanguage[language];
   return {
-    ...baseTheme,
-    colors: { ...baseTheme.colors, ...createPaperColors(palette) },
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: { ...DefaultTheme.colors, ...createPaperColors(palette) },
     fonts: createPaperFonts(script),
     palette,
     script,
