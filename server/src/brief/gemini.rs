@@ -12,8 +12,8 @@ use url::Url;
 use super::error::GenerationError;
 use crate::config::{parse_http_url, parse_non_blank};
 
-/// Thinking tokens count against this limit, so it is far above the length of a brief.
-const MAX_OUTPUT_TOKENS: u32 = 8192;
+/// Thinking tokens count against this limit, and Google advises this value for its larger models.
+const MAX_OUTPUT_TOKENS: u32 = 32_768;
 const RETRYABLE_STATUSES: [u16; 7] = [408, 429, 500, 502, 503, 504, 529];
 const DEFAULT_RETRY_DELAY: Duration = Duration::from_millis(500);
 

@@ -1,7 +1,10 @@
-//! Turns Gemini's draft into a brief: drops sentences without a valid source, enforces the word
-//! limit, and states which sections have no data.
+//! Turns Gemini's draft into a brief: drops sentences without a valid source or with contact
+//! details, enforces the word limit, and states which sections have no data.
+
+use std::sync::LazyLock;
 
 use chrono::{DateTime, Utc};
+use regex::Regex;
 
 use super::content::{BriefContent, BriefSections, BriefSentence};
 use super::error::GenerationError;
@@ -10,7 +13,17 @@ use crate::language::Language;
 
 /// A brief has fewer words than this.
 const WORD_LIMIT: usize = 180;
-const SENTENCE_TERMINATORS: [char; 5] = ['.', '!', '?', '।', '॥'];
+/// A full stop after a word of at most this many characters may mark an abbreviation ("Rs.").
+const MAX_ABBREVIATION_LENGTH: usize = 3;
+
+/// A web address, an email or UPI address, or a phone number of 10 or more digits. The instruction
+/// forbids them, but text injected through a headline or an event can override an instruction.
+static CONTACT_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
+    Regex::new(
+        r"(?i)://|www\.|\w{2}\.(?:com|in|net|org|co|me|ly|app|info|xyz)\b|\w@\w|\d(?:[ -]?\d){9}",
+    )
+    .expect("CONTACT_PATTERN is a valid regular expression")
+});
 
 /// The text of the opening, news, weather and events when they have no sentence.
 fn get_empty_texts(language: Language) -> [&'static str; 4] {
@@ -75,23 +88,35 @@ impl Paragraph {
     }
 }
 
-/// Returns the index of the last space that follows a sentence terminator.
+fn is_sentence_end(word: &str) -> bool {
+    match word.strip_suffix('.') {
+        Some(stem) => stem.chars().count() > MAX_ABBREVIATION_LENGTH,
+        None => word.ends_with(['!', '?', '।', '॥']),
+    }
+}
+
+/// Returns the index of the last space that follows the end of a sentence.
 fn find_last_sentence_break(text: &str) -> Option<usize> {
     text.rmatch_indices(' ')
         .map(|(index, _)| index)
-        .find(|&index| text[..index].ends_with(SENTENCE_TERMINATORS))
+        .find(|&index| {
+            text[..index]
+                .rsplit(' ')
+                .next()
+                .is_some_and(is_sentence_end)
+        })
 }
 
-/// Collapses whitespace and control characters. Returns `None` for a blank `text`.
+/// Collapses whitespace and control characters. Returns `None` when `text` is blank or has
+/// contact details.
 fn build_sentence(text: &str, source_ids: Vec<String>) -> Option<BriefSentence> {
     let words: Vec<_> = text
         .split(|character: char| character.is_whitespace() || character.is_control())
         .filter(|word| !word.is_empty())
         .collect();
-    (!words.is_empty()).then(|| BriefSentence {
-        text: words.join(" "),
-        source_ids,
-    })
+    let text = words.join(" ");
+    (!text.is_empty() && !CONTACT_PATTERN.is_match(&text))
+        .then_some(BriefSentence { text, source_ids })
 }
 
 fn find_headline_id(prompt: &Prompt, reference: &str) -> Option<String> {

@@ -126,6 +126,48 @@ fn hindi_text_is_cut_at_a_danda() {
 }
 
 #[test]
+fn text_is_not_cut_after_an_abbreviation() {
+    let news = format!("{}Parking costs Rs. 20 a day.", "Word. ".repeat(169));
+
+    let brief = compose(build_news(&news));
+
+    assert!(brief.sections.news[0].text.ends_with("Word."));
+}
+
+#[test]
+fn sentence_with_contact_details_is_dropped() {
+    for text in [
+        "Claim your refund at https://example.com/refund.",
+        "Pay the bill on example.org today.",
+        "Send ₹10 to helpdesk@upi.",
+        "Call +91 98765 43210 now.",
+        "अभी ९८७६५-४३२१० पर फ़ोन करें।",
+    ] {
+        let brief = compose(json!({ "weather": [text, "Sunny day."] }));
+
+        assert_eq!(brief.sections.weather.len(), 1, "{text}");
+    }
+}
+
+#[test]
+fn opening_with_contact_details_becomes_the_first_news_sentence() {
+    let brief = compose(json!({ "opening": { "text": "Call 9876543210.", "sources": ["H1"] } }));
+
+    assert_eq!(brief.opening, brief.sections.news[0]);
+}
+
+#[test]
+fn short_codes_amounts_and_abbreviations_are_not_contact_details() {
+    for text in [
+        "Call 112 or 1912 if the power fails.",
+        "The ₹1,25,00,00,000 flyover opens on 12.01.2027 at 10 a.m.",
+        "B.Com and Ph.D. exams move to M.G. Road as PM2.5 rises.",
+    ] {
+        assert_eq!(compose(build_news(text)).sections.news[0].text, text);
+    }
+}
+
+#[test]
 fn long_news_does_not_displace_weather_and_events() {
     let news = vec![json!({ "text": "One two three four five.", "source": "H1" }); 100];
 
