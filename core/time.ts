@@ -49,6 +49,8 @@ dayjs.updateLocale('en', {
 });
 dayjs.updateLocale('hi', {
   meridiem: getHindiDayPeriod,
+  // The bundled locale misspells Thursday.
+  weekdays: ['रविवार', 'सोमवार', 'मंगलवार', 'बुधवार', 'गुरुवार', 'शुक्रवार', 'शनिवार'],
   relativeTime: {
     s: 'अभी',
     m: '1 मिनट पहले',

@@ -55,6 +55,10 @@ test.each([
   expect(formatLongDate(NOW, language)).toBe(expected);
 });
 
+test('Thursday has its standard Hindi spelling', () => {
+  expect(formatLongDate('2027-01-14T12:00:00+05:30', 'hi')).toBe('गुरुवार, 14 जनवरी');
+});
+
 test.each([
   [HOUR_MS, '8:41 am'],
   [DAY_MS, '11 Jan, 9:41 am'],
