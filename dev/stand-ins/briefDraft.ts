@@ -1,5 +1,5 @@
 import type { Language } from '../../core/language';
-import { formatLongDate, parseIstDate } from '../../core/time';
+import { formatDate, formatLongDate, parseIstDate } from '../../core/time';
 
 interface PromptWeather {
   ref: string;
@@ -16,6 +16,7 @@ interface PromptEvent {
   organizer: string;
   /** A weekday and an ISO date, like `today`. */
   firstDay: string;
+  lastDay: string;
 }
 
 /** The user message that server/src/brief/prompt.rs renders. */
@@ -28,38 +29,56 @@ interface BriefPrompt {
   events: PromptEvent[];
 }
 
-const NEWS_SENTENCE_COUNT = 4;
+const NEWS_SENTENCE_COUNT = 3;
 const EVENT_SENTENCE_COUNT = 2;
+const DEVANAGARI_PATTERN = /\p{Script=Devanagari}/u;
 
 const englishPhrases = {
   fullStop: '.',
-  openingWithSmog: (story: string) => `${story}, and the air is unhealthy today.`,
-  openingWithHigh: (story: string, high: string) => `${story}, and today peaks at ${high}.`,
+  opening: (story: string, outlook: string) => `${story}, and ${outlook}.`,
+  openingWithEvent: (story: string, outlook: string, { title }: PromptEvent, weekday: string) =>
+    `${story}, ${outlook}, and the ${title.toLowerCase()} on ${weekday}.`,
+  smog: 'a smoggy day',
+  high: (high: string) => `a high of ${high}`,
   range: (low: string, high: string) => `Expect a low of ${low} and a high of ${high} today.`,
   mask: (aqi: number) => `The air is unhealthy (US AQI ${aqi}), so wear a mask outdoors.`,
   shade: 'The sun is harsh at midday, so stay in the shade.',
   umbrella: (percent: number) => `Carry an umbrella: the chance of rain is ${percent}%.`,
   fair: 'It is a good day to step out.',
-  currentEvent: ({ title, organizer }: PromptEvent) => `${organizer} hosts “${title}” today.`,
-  futureEvent: ({ title, organizer }: PromptEvent, day: string) =>
-    `${organizer} hosts “${title}” on ${day}.`,
+  todayEvent: ({ title, organizer }: PromptEvent) => `${title} is on today, run by ${organizer}.`,
+  ongoingEvent: ({ title, organizer }: PromptEvent, lastDate: string) =>
+    `${title}, run by ${organizer}, is on until ${lastDate}.`,
+  futureEvent: ({ title, organizer }: PromptEvent, weekday: string) =>
+    `${title} is on ${weekday}, hosted by ${organizer}.`,
 };
 
 const phrasesByLanguage: Record<Language, typeof englishPhrases> = {
   en: englishPhrases,
   hi: {
     fullStop: '।',
-    openingWithSmog: (story) => `${story}, और आज हवा ख़राब है।`,
-    openingWithHigh: (story, high) => `${story}, और आज पारा ${high} तक जाएगा।`,
+    opening: (story, outlook) => `${story}, और ${outlook}।`,
+    openingWithEvent: (story, outlook, { title }, weekday) =>
+      `${story}, ${outlook} और ${weekday} को ${title} है।`,
+    smog: 'आज हवा ख़राब है',
+    high: (high) => `आज पारा ${high} तक जाएगा`,
     range: (low, high) => `आज पारा ${low} से ${high} के बीच रहेगा।`,
     mask: (aqi) => `हवा ख़राब है (US AQI ${aqi}), इसलिए बाहर निकलें तो मास्क ज़रूर पहनें।`,
     shade: 'दोपहर में धूप तेज़ रहेगी, छाँव में रहें।',
     umbrella: (percent) => `बारिश के ${percent}% आसार हैं, छाता साथ रखें।`,
     fair: 'बाहर निकलने के लिए दिन अच्छा है।',
-    currentEvent: ({ title, organizer }) => `आज ${organizer} की ओर से “${title}” है।`,
-    futureEvent: ({ title, organizer }, day) => `${day} को ${organizer} की ओर से “${title}” है।`,
+    todayEvent: ({ title, organizer }) => `आज ${organizer} की ओर से ${title} है।`,
+    ongoingEvent: ({ title, organizer }, lastDate) =>
+      `${organizer} की ओर से ${lastDate} तक ${title} है।`,
+    futureEvent: ({ title, organizer }, weekday) =>
+      `${weekday} को ${organizer} की ओर से ${title} है।`,
   },
 };
+
+const parseDay = (day: string) => parseIstDate(day.slice(day.indexOf(' ') + 1));
+const formatWeekday = (day: string, language: Language) =>
+  formatLongDate(parseDay(day), language).replace(/,.*/, '');
+const isUpcoming = ({ firstDay }: PromptEvent, today: string) =>
+  parseDay(firstDay) > parseDay(today);
 
 const isSmoggy = (usAqi: number | null): usAqi is number => usAqi !== null && usAqi > 150;
 
@@ -74,29 +93,48 @@ function describeWeather(weather: PromptWeather, language: Language): string[] {
   return [...(low && high ? [phrases.range(low, high)] : []), advice ?? phrases.fair];
 }
 
-function describeEvent(event: PromptEvent, { today, language }: BriefPrompt): string {
-  const getIsoDate = (day: string) => day.slice(day.indexOf(' ') + 1);
-  const firstDate = getIsoDate(event.firstDay);
-  const phrases = phrasesByLanguage[language];
-  if (firstDate <= getIsoDate(today)) return phrases.currentEvent(event);
-  return phrases.futureEvent(event, formatLongDate(parseIstDate(firstDate), language));
+/** A template cannot translate, so events in the reader's script are preferred. */
+function selectEvents({ events, language }: BriefPrompt): PromptEvent[] {
+  const readableEvents = events.filter(
+    ({ title }) => DEVANAGARI_PATTERN.test(title) === (language === 'hi'),
+  );
+  return (readableEvents.length > 0 ? readableEvents : events).slice(0, EVENT_SENTENCE_COUNT);
 }
 
-/** Joins the first clause of the leading headline with the weather, when there are both. */
-function buildOpening({ headlines: [lead], weather, language }: BriefPrompt) {
+function describeEvent(event: PromptEvent, { today, language }: BriefPrompt): string {
   const phrases = phrasesByLanguage[language];
+  if (isUpcoming(event, today)) {
+    return phrases.futureEvent(event, formatWeekday(event.firstDay, language));
+  }
+  if (event.lastDay === today) return phrases.todayEvent(event);
+  return phrases.ongoingEvent(event, formatDate(parseDay(event.lastDay), language));
+}
+
+/** Joins the first clause of the leading headline with the weather and an upcoming event. */
+function buildOpening(prompt: BriefPrompt) {
+  const { headlines, weather, language, today } = prompt;
+  const [lead] = headlines;
   // The server replaces an opening without sources by the brief's first sentence.
   if (!lead || !weather?.high) return { text: '', sources: [] };
+
+  const phrases = phrasesByLanguage[language];
   const story = lead.title.replace(/(,| as) .*/, '');
-  const text = isSmoggy(weather.usAqi)
-    ? phrases.openingWithSmog(story)
-    : phrases.openingWithHigh(story, weather.high);
-  return { text, sources: [lead.ref, weather.ref] };
+  const outlook = isSmoggy(weather.usAqi) ? phrases.smog : phrases.high(weather.high);
+  const sources = [lead.ref, weather.ref];
+  const event = selectEvents(prompt).find((candidate) => isUpcoming(candidate, today));
+  if (!event) return { text: phrases.opening(story, outlook), sources };
+  const text = phrases.openingWithEvent(
+    story,
+    outlook,
+    event,
+    formatWeekday(event.firstDay, language),
+  );
+  return { text, sources: [...sources, event.ref] };
 }
 
 /** Does by template what the instruction asks of Gemini. Each version cites other headlines. */
 export function buildBriefDraft(prompt: BriefPrompt) {
-  const { language, version, headlines, weather, events } = prompt;
+  const { language, version, headlines, weather } = prompt;
   const { fullStop } = phrasesByLanguage[language];
   const [lead, ...others] = headlines;
   const offset = (version * 2) % Math.max(others.length, 1);
@@ -107,11 +145,12 @@ export function buildBriefDraft(prompt: BriefPrompt) {
     opening: buildOpening(prompt),
     news: selectedHeadlines.map(({ ref, title, summary }) => ({
       source: ref,
-      text: ref === lead?.ref ? `${title}${fullStop} ${summary}` : title + fullStop,
+      text: `${title}${fullStop} ${summary}`,
     })),
     weather: weather ? describeWeather(weather, language) : [],
-    events: events
-      .slice(0, EVENT_SENTENCE_COUNT)
-      .map((event) => ({ source: event.ref, text: describeEvent(event, prompt) })),
+    events: selectEvents(prompt).map((event) => ({
+      source: event.ref,
+      text: describeEvent(event, prompt),
+    })),
   };
 }
