@@ -38,6 +38,7 @@ const forecastResponseSchema = object({
     time: timeSeries,
     temperature_2m: signedSeries,
     precipitation_probability: unsignedSeries,
+    uv_index: unsignedSeries,
   }).optional(),
   daily: object({
     time: timeSeries,
@@ -66,7 +67,7 @@ const FORECAST_PARAMETERS = {
   forecast_hours: 26,
   current:
     'temperature_2m,apparent_temperature,relative_humidity_2m,wind_speed_10m,uv_index,weather_code,is_day',
-  hourly: 'temperature_2m,precipitation_probability',
+  hourly: 'temperature_2m,precipitation_probability,uv_index',
   daily: 'temperature_2m_max,temperature_2m_min,sunrise,sunset',
 };
 
@@ -124,6 +125,7 @@ export function parseForecast(body: unknown): Forecast {
     humidity: roundValue(current.relative_humidity_2m),
     windKmh: roundValue(current.wind_speed_10m),
     uvIndex: roundValue(current.uv_index),
+    maxUvIndex: findMaxUntilMidnight(zipSeries(hourly?.time, hourly?.uv_index), now),
     rainProbability: findMaxUntilMidnight(rainSeries, now),
     weatherCode: current.weather_code ?? null,
     isDay: current.is_day !== 0,

@@ -1,6 +1,6 @@
 import { array, boolean, number, object, type InferType } from 'yup';
 
-import { HOUR_MS, MINUTE_MS } from '../time';
+import { getIstDayStart, HOUR_MS, MINUTE_MS } from '../time';
 
 const HOURLY_POINT_COUNT = 24;
 
@@ -19,6 +19,8 @@ export const forecastSchema = object({
   windKmh: readingSchema,
   /** Rounded to an integer. */
   uvIndex: readingSchema,
+  /** The maximum over the rest of the IST day, rounded to an integer. */
+  maxUvIndex: readingSchema,
   /** The maximum over the rest of the IST day, in percent. */
   rainProbability: readingSchema,
   /** A WMO weather interpretation code. */
@@ -54,6 +56,7 @@ const UNAVAILABLE_FORECAST: Forecast = {
   humidity: null,
   windKmh: null,
   uvIndex: null,
+  maxUvIndex: null,
   rainProbability: null,
   weatherCode: null,
   isDay: true,
@@ -80,6 +83,19 @@ export function buildSnapshot(
     ...(airQuality.data && !isAirQualityOutdated ? airQuality.data : UNAVAILABLE_AIR_QUALITY),
     fetchedAt,
   };
+}
+
+/** Like `buildSnapshot`, without results from before the IST day of `now`. */
+export function buildTodaySnapshot(
+  forecast: FetchResult<Forecast>,
+  airQuality: FetchResult<AirQuality>,
+  now: number,
+): WeatherSnapshot | null {
+  const selectToday = <Data>({ data, dataUpdatedAt }: FetchResult<Data>) => ({
+    data: dataUpdatedAt >= getIstDayStart(now) ? data : undefined,
+    dataUpdatedAt,
+  });
+  return buildSnapshot(selectToday(forecast), selectToday(airQuality));
 }
 
 export function isSnapshotCurrent(snapshot: WeatherSnapshot, now: number): boolean {

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { isConnectionError } from '../../core/http';
-import { isSameIstDay } from '../../core/time';
-import { getUpcomingHours } from '../../core/weather/snapshot';
+import { buildTodaySnapshot, getUpcomingHours } from '../../core/weather/snapshot';
 import type { Weather } from '../../state/weather';
 import { LoadingCard } from '../Placeholder';
 import { ErrorCard } from '../StateCard';
@@ -36,11 +35,11 @@ function SnapshotCards({ weather, now }: WeatherProps) {
   const { snapshot, forecastQuery, airQualityQuery } = weather;
   if (!snapshot) return forecastQuery.isPending && <LoadingCard rowCount={3} />;
   const { sunrise, sunset } = snapshot;
+  const todaySnapshot = buildTodaySnapshot(forecastQuery, airQualityQuery, now);
   const hours = getUpcomingHours(snapshot, now);
   return (
     <>
-      {/* An earlier day's readings say nothing about today. */}
-      {isSameIstDay(snapshot.fetchedAt, now) && <TipCard snapshot={snapshot} />}
+      {todaySnapshot && <TipCard snapshot={todaySnapshot} />}
       {hours.some(({ tempC }) => tempC !== null) && <HourlyCard hours={hours} now={now} />}
       <IndexCards
         snapshot={snapshot}

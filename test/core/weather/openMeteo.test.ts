@@ -3,7 +3,12 @@ import * as fc from 'fast-check';
 import { RequestError } from '../../../core/http';
 import { DAY_MS, getIstDate, HOUR_MS, MINUTE_MS } from '../../../core/time';
 import { parseAirQuality, parseForecast } from '../../../core/weather/openMeteo';
-import { buildSnapshot, forecastSchema, getUpcomingHours } from '../../../core/weather/snapshot';
+import {
+  buildSnapshot,
+  buildTodaySnapshot,
+  forecastSchema,
+  getUpcomingHours,
+} from '../../../core/weather/snapshot';
 import {
   buildAirQualityBody,
   buildForecastBody,
@@ -131,6 +136,22 @@ describe('buildSnapshot', () => {
     [3 * HOUR_MS + 1, null],
   ])('air quality %d ms older than the forecast gives an AQI of %p', (ageMs, expected) => {
     expect(buildSnapshot(buildForecastResult(), buildAirQualityResult(ageMs)).aqi).toBe(expected);
+  });
+});
+
+describe('buildTodaySnapshot', () => {
+  const yesterdayForecast = buildForecastResult({ now: parseIstTime('23:50', '2027-01-11') });
+
+  test('yesterday’s forecast gives no snapshot', () => {
+    expect(buildTodaySnapshot(yesterdayForecast, NO_RESULT, parseIstTime('00:10'))).toBeNull();
+  });
+
+  test('today’s air quality is kept when the forecast is from yesterday', () => {
+    const airQuality = { data: { aqi: 180, cpcbAqi: 210 }, dataUpdatedAt: NOW };
+
+    const snapshot = buildTodaySnapshot(yesterdayForecast, airQuality, NOW);
+
+    expect(snapshot).toMatchObject({ aqi: 180, tempC: null, fetchedAt: NOW });
   });
 });
 
