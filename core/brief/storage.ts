@@ -14,16 +14,19 @@ export type Brief = Schemas['Brief'];
 export interface SavedBrief {
   brief: Brief;
   /** By the phone's clock, so that a wrong clock cannot make every brief look outdated. */
-  day: string;
+  requestedAt: number;
   temperatureUnit: TemperatureUnit;
+  /** False when the request had no headline ids. */
+  hasHeadlines: boolean;
   /** The resident's rating, once the server has stored it. */
   isHelpful?: boolean;
 }
 
 const savedBriefSchema = object({
   brief: mixed((value): value is Brief => isOperationResult('create_brief', value)).required(),
-  day: string().required(),
+  requestedAt: number().required(),
   temperatureUnit: string().oneOf(['celsius', 'fahrenheit']).required(),
+  hasHeadlines: boolean().required(),
   isHelpful: boolean(),
 });
 

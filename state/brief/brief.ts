@@ -1,16 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { getBriefDay } from '../../core/brief/day';
+import { getBriefDay, isInCurrentBriefDay } from '../../core/brief/day';
 import type { BriefInputs } from '../../core/brief/request';
 import { removeHiddenSentences } from '../../core/brief/sentences';
 import { defineSavedBrief, type SavedBrief } from '../../core/brief/storage';
 import { MINUTE_MS } from '../../core/time';
 import { useArea } from '../area';
+import { useHomeOfflineStatus } from '../homeOfflineStatus';
 import { useLanguage } from '../language';
-import { useIsOffline } from '../network';
-import { useIsHeadlineHidden } from '../news/headlines';
-import { useNow } from '../now';
+import { useHeadlines, useIsHeadlineHidden } from '../news/headlines';
 import { useStoredValue } from '../storedValue';
 import { useTemperatureUnit } from '../weather';
 import { useGenerationOptions } from './generation';
@@ -23,6 +22,8 @@ export type BriefStatus = 'ready' | 'generating' | 'failed' | 'offline';
 export interface BriefState {
   /** The status of today's brief. `failed` lasts through retries, so the fallback stays visible. */
   status: BriefStatus;
+  /** Also true on a connection that carries no traffic. */
+  isOffline: boolean;
   /** Today's brief, or an earlier one while `status` is `generating` or `offline`. */
   saved: SavedBrief | null;
   /** The current brief day. */
@@ -39,13 +40,21 @@ function useSavedBrief(): SavedBrief | null {
   return saved && { ...saved, brief: removeHiddenSentences(saved.brief, isHidden, t('allHidden')) };
 }
 
-/** The brief of the area on screen. It is requested once per brief day, language and unit. */
+/**
+ * The brief of the area on screen. It is requested once per brief day, language and unit, and once
+ * more when the first headlines arrive after it.
+ */
 export function useBrief(): BriefState {
-  const day = getBriefDay(useNow());
-  const isOffline = useIsOffline();
+  const { stories, now } = useHeadlines();
+  const day = getBriefDay(now);
+  const { isOffline } = useHomeOfflineStatus();
   const temperatureUnit = useTemperatureUnit();
   const saved = useSavedBrief();
-  const isCurrent = saved?.day === day && saved.temperatureUnit === temperatureUnit;
+  const isFromToday = saved !== null && isInCurrentBriefDay(saved.requestedAt, now);
+  const isCurrent =
+    isFromToday &&
+    saved.temperatureUnit === temperatureUnit &&
+    (saved.hasHeadlines || stories.length === 0);
   const isNeeded = !isCurrent && !isOffline;
 
   const { inputs, status: inputStatus, refresh } = useBriefInputs(day, isNeeded);
@@ -62,12 +71,14 @@ export function useBrief(): BriefState {
     if (isCurrent) return 'ready';
     if (isOffline) return 'offline';
     const hasFailed = query.errorUpdatedAt > query.dataUpdatedAt || inputStatus === 'failed';
-    return hasFailed ? 'failed' : 'generating';
+    if (!hasFailed) return 'generating';
+    return isFromToday ? 'ready' : 'failed';
   }
 
   const status = getStatus();
   return {
     status,
+    isOffline,
     saved: status === 'failed' ? null : saved,
     day,
     inputs,

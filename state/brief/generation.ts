@@ -2,7 +2,7 @@ import { queryOptions, useIsFetching, useQueryClient } from '@tanstack/react-que
 import { useTranslation } from 'react-i18next';
 
 import { getProblem } from '../../core/api/problem';
-import { BRIEF_TIMEOUT_MS, type BriefInputs } from '../../core/brief/request';
+import { requestBrief, type BriefInputs } from '../../core/brief/request';
 import {
   defineSavedBrief,
   MAX_REGENERATION_COUNT,
@@ -29,11 +29,10 @@ export function useGenerationOptions(inputs: BriefInputs, day: string, regenerat
     // The server has retried already, and every attempt can cost a Gemini call.
     retry: false,
     queryFn: async ({ signal }) => {
-      const body = { ...inputs, regenerationIndex };
-      const brief = await api.call('create_brief', { body }, { signal, timeout: BRIEF_TIMEOUT_MS });
-      updateSaved(() => ({ brief, day, temperatureUnit }));
-      updateQuota(() => ({ day, regenerationsLeft: brief.regenerationsLeft }));
-      return brief.id;
+      const saved = await requestBrief(api, { ...inputs, regenerationIndex }, signal);
+      updateSaved(() => saved);
+      updateQuota(() => ({ day, regenerationsLeft: saved.brief.regenerationsLeft }));
+      return saved.brief.id;
     },
   });
 }

@@ -7,6 +7,7 @@ import {
   type BriefInputs,
 } from '../../core/brief/request';
 import { selectTopStories } from '../../core/news/stories';
+import { buildTodaySnapshot } from '../../core/weather/snapshot';
 import { useArea } from '../area';
 import { useLanguage } from '../language';
 import { useHeadlines } from '../news/headlines';
@@ -15,7 +16,7 @@ import { useTemperatureUnit, useWeather } from '../weather';
 
 export interface BriefInputState {
   inputs: BriefInputs;
-  /** `failed` means that headlines could not be loaded, so a brief would wrongly report none. */
+  /** `failed` means that the headlines could not be refreshed, so a brief would miss today's news. */
   status: 'loading' | 'ready' | 'failed';
   refresh: () => Promise<unknown>;
 }
@@ -29,7 +30,7 @@ export function useBriefInputs(day: string, isNeeded: boolean): BriefInputState 
   const language = useLanguage();
   const temperatureUnit = useTemperatureUnit();
   const { stories, now, query: headlineQuery } = useHeadlines();
-  const { snapshot, forecastQuery, airQualityQuery } = useWeather();
+  const { forecastQuery, airQualityQuery } = useWeather();
   const { posts: events, query: eventQuery } = useNearbyPosts({ kind: 'event', period: 'week' });
   const queries = [headlineQuery, forecastQuery, airQualityQuery, eventQuery];
 
@@ -45,9 +46,7 @@ export function useBriefInputs(day: string, isNeeded: boolean): BriefInputState 
   });
 
   function getStatus(): BriefInputState['status'] {
-    if (headlineQuery.errorUpdatedAt > headlineQuery.dataUpdatedAt && stories.length === 0) {
-      return 'failed';
-    }
+    if (headlineQuery.errorUpdatedAt > headlineQuery.dataUpdatedAt) return 'failed';
     const isSettled =
       refreshQuery.isSuccess && !refreshQuery.isFetching && !headlineQuery.isFetching;
     return isSettled ? 'ready' : 'loading';
@@ -57,7 +56,7 @@ export function useBriefInputs(day: string, isNeeded: boolean): BriefInputState 
     inputs: {
       headlineIds: selectTopStories(stories, MAX_HEADLINE_COUNT, now).map(({ lead }) => lead.id),
       eventIds: events.slice(0, MAX_EVENT_COUNT).map(({ id }) => id),
-      weather: toBriefWeather(snapshot, now),
+      weather: toBriefWeather(buildTodaySnapshot(forecastQuery, airQualityQuery, now), now),
       temperatureUnit,
       language,
     },

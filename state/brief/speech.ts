@@ -2,7 +2,12 @@ import { useFocusEffect } from 'expo-router';
 import { speak, stop } from 'expo-speech';
 import { useCallback, useState } from 'react';
 
+import type { Language } from '../../core/language';
 import { useLanguage } from '../language';
+
+// On Android, expo-speech reads the whole tag as a language code, so "hi-IN" can fall back to the
+// phone's default voice. That voice can read English, but not Hindi.
+const VOICE_LANGUAGES: Record<Language, string> = { en: 'en-IN', hi: 'hi' };
 
 function stopSpeaking(): void {
   stop().catch((error: unknown) => console.warn('Speech could not be stopped', error));
@@ -19,7 +24,9 @@ export function useSpeech(text: string, onError: () => void) {
       let isActive = true;
       const finish = () => setIsSpeaking(false);
       speak(text, {
-        language: `${language}-IN`,
+        language: VOICE_LANGUAGES[language],
+        // The app's audio session on iOS follows the silent switch.
+        useApplicationAudioSession: false,
         onDone: finish,
         // Some engines report a requested stop as an error.
         onError: () => {

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBrief, type BriefState } from '../../state/brief/brief';
-import { useIsOffline } from '../../state/network';
 import { createThemedStyles, spacing } from '../../theme';
 import { HeroStatusBar } from '../HeroStatusBar';
 import { TopStoriesCard } from '../news/TopStoriesCard';
@@ -14,9 +13,9 @@ import { BriefHeader, HERO_OVERLAP } from './BriefHeader';
 import { BriefSections } from './BriefSections';
 import { RegenerateButton } from './RegenerateButton';
 
-function StatusNotice({ state: { status, isRetrying, retry } }: { state: BriefState }) {
+function StatusNotice({ state }: { state: BriefState }) {
   const { t } = useTranslation(['brief', 'common']);
-  const isOffline = useIsOffline();
+  const { status, isOffline, isRetrying, retry } = state;
   if (isOffline) return <Notice icon="cloudSlash" message={t('offline')} />;
   if (status === 'ready') return null;
   if (status === 'generating')

@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { BriefState } from '../../state/brief/brief';
 import { useRegeneration } from '../../state/brief/generation';
-import { useIsOffline } from '../../state/network';
 import { Button } from '../Button';
 import { Text } from '../Text';
 
-export function RegenerateButton({ state: { inputs, day, status } }: { state: BriefState }) {
+export function RegenerateButton({ state }: { state: BriefState }) {
   const { t } = useTranslation('brief');
-  const isOffline = useIsOffline();
+  const { inputs, day, status, isOffline } = state;
   const { regenerationsLeft, isRegenerating, regenerate } = useRegeneration(inputs, day);
   return (
     <>

@@ -1,10 +1,6 @@
-import { useHeadlines } from '../../state/news/headlines';
-import { useOfflineStatus } from '../../state/queries';
-import { useWeather } from '../../state/weather';
+import { useHomeOfflineStatus } from '../../state/homeOfflineStatus';
 import { OfflineBanner } from '../OfflineBanner';
 
-/** Headlines and weather have different hosts: if neither answers, the phone is offline. */
 export function HomeOfflineBanner() {
-  const status = useOfflineStatus([useHeadlines().query, useWeather().forecastQuery]);
-  return <OfflineBanner {...status} />;
+  return <OfflineBanner {...useHomeOfflineStatus()} />;
 }
