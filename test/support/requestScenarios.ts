@@ -1,6 +1,5 @@
 import { screen } from 'expo-router/testing-library';
 
-import { getBriefDay } from '../../core/brief/day';
 import { defineSavedBrief } from '../../core/brief/storage';
 import { defineDraftValues } from '../../core/business/postDraft';
 import { toPostValues } from '../../core/business/postForm';
@@ -90,7 +89,8 @@ const withBusiness = (overrides) => ({
 });
 const savedBrief = {
   brief: buildBrief(),
-  day: getBriefDay(Date.now()),
+  requestedAt: Date.now(),
+  hasHeadlines: true,
   temperatureUnit: 'celsius',
 };
 const foundPosition = { status: 'found', point: gomtiNagar };

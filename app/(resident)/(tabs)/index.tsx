@@ -17,7 +17,8 @@ export default function HomeRoute() {
     <Screen
       testID="home-screen"
       header={<HomeTopBar />}
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      // Restarting a running sync could deliver its writes out of order.
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false })}
     >
       <HomeOfflineBanner />
       <HomeNotices />
