@@ -1,5 +1,5 @@
-import { decidePost } from '../../dev/sample-data/postActions';
-import { createLivePost } from '../e2e/support/posts';
+import { decidePost, uploadSampleImage } from '../../dev/sample-data/postActions';
+import { createLivePost, createOwner } from '../e2e/support/posts';
 import { areas, defineScenario, expect } from './support/scenario';
 
 const getListedPosts = (page) => page.getByTestId('post-list').getByTestId('post-card');
@@ -61,6 +61,14 @@ defineScenario('events-error', async ({ app, page, overrides, t }) => {
 defineScenario('post-event', ({ app, page, t }) => openFirstPost({ app, page, t }, 'event'));
 
 defineScenario('post-offer', ({ app, page, t }) => openFirstPost({ app, page, t }, 'offer'));
+
+defineScenario('post-photo', async ({ app, page, createAccount }) => {
+  const owner = await createOwner(createAccount);
+  const imageId = await uploadSampleImage(owner);
+  const { post } = await createLivePost(createAccount, { owner, post: { imageId } });
+  await app.open(`/posts/${post.id}`);
+  await expect(page.getByTestId('rendered-map')).toBeAttached();
+});
 
 defineScenario('post-report', async ({ app, page, t }) => {
   await openFirstPost({ app, page, t }, 'offer');

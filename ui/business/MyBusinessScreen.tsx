@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { ManagedPost } from '../../core/business/postForm';
 import type { Business } from '../../core/business/profileForm';
@@ -76,20 +75,18 @@ function BusinessPosts({ business, posts, query }: BusinessPostsProps) {
       header={<BackTopBar title={t('title')} />}
       footer={<NewPostButton />}
     >
-      <FlashList
+      <FlatList
         data={posts}
         keyExtractor={(post) => post.id}
         renderItem={({ item }) => (
           <View style={styles.item}>
-            <OwnedPostCard key={item.id} post={item} onDelete={() => setPostToDelete(item)} />
+            <OwnedPostCard post={item} onDelete={() => setPostToDelete(item)} />
           </View>
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyCard icon="tag" title={t('list.emptyTitle')} message={t('list.emptyMessage')} />
         }
-        // A new post is inserted first, and must not arrive scrolled out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { ActionWithReason, ReviewItem, ReviewQueue } from '../../core/moderation';
 import { useErrorMessage } from '../../state/errorMessage';
@@ -63,13 +62,12 @@ export function ReviewList({ queue, query, items, isLoading }: ReviewListProps) 
   return (
     <>
       {notice && <View style={styles.notice}>{notice}</View>}
-      <FlashList
+      <FlatList
         data={items}
         keyExtractor={(item) => item.post.id}
         renderItem={({ item }) => (
           <View style={styles.item}>
             <ReviewCard
-              key={item.post.id}
               item={item}
               onAskReason={(action) => setPrompt({ post: item.post, action })}
             />

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { PostFilter } from '../../core/posts';
 import { useErrorMessage } from '../../state/errorMessage';
@@ -38,8 +37,6 @@ function NoPostsCard({ filter, onClearFilters }: PostListProps) {
     />
   );
 }
-
-const getLayout = (index: number) => (index === 0 ? 'lead' : 'row');
 
 export function PostList(props: PostListProps) {
   const { t } = useTranslation(['posts', 'common']);
@@ -85,14 +82,13 @@ export function PostList(props: PostListProps) {
   }
 
   return (
-    <FlashList
+    <FlatList
       testID="post-list"
       data={posts}
       keyExtractor={(post) => post.id}
-      getItemType={(_, index) => getLayout(index)}
       renderItem={({ item, index }) => (
         <View style={styles.item}>
-          <PostCard post={item} layout={getLayout(index)} />
+          <PostCard post={item} layout={index === 0 ? 'lead' : 'row'} />
         </View>
       )}
       ListHeaderComponent={renderHeader()}
