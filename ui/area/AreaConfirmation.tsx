@@ -19,6 +19,7 @@ import { IconTile } from '../IconTile';
 import { PillSwitcher } from '../PillSwitcher';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
+import { useAndroidBack } from '../useAndroidBack';
 
 interface AreaConfirmationProps {
   draft: AreaDraft;
@@ -41,6 +42,7 @@ export function AreaConfirmation({
   const editedDraft = applyAreaInput(draft, { label, tag });
   const { title, city, state } = getDisplayNames(editedDraft, language);
   const isTooLong = isLabelTooLong(label);
+  useAndroidBack(onCancel);
 
   return (
     <>

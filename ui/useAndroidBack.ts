@@ -1,0 +1,17 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Makes Android's Back call `onBack` instead of leaving the screen, for a step inside it. */
+export function useAndroidBack(onBack: () => void): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
+}
