@@ -1,10 +1,8 @@
-import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PostFilter } from '../../core/posts';
 import { useAreaNames } from '../../state/area';
-import { RoundButton } from '../RoundButton';
 import { Screen } from '../Screen';
 import { SettingsButton, TopBar } from '../TopBar';
 import { PostFilters } from './PostFilters';
@@ -12,19 +10,8 @@ import { PostList } from './PostList';
 
 export function EventsScreen() {
   const { t } = useTranslation(['posts', 'common']);
-  const router = useRouter();
   const { title } = useAreaNames();
   const [filter, setFilter] = useState<PostFilter>({ kind: 'event' });
-  const actions = (
-    <>
-      <RoundButton
-        icon="storefront"
-        label={t('empty.action')}
-        onPress={() => router.push('/business')}
-      />
-      <SettingsButton />
-    </>
-  );
   return (
     <Screen
       testID="events-screen"
@@ -33,7 +20,7 @@ export function EventsScreen() {
         <TopBar
           title={t('common:tabs.events')}
           caption={t('around', { area: title })}
-          actions={actions}
+          actions={<SettingsButton />}
         />
       }
     >

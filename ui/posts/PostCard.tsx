@@ -81,7 +81,10 @@ export function PostCard({ post, layout }: PostCardProps) {
       )}
       {isPromoted && !isRow && <CoverPromotedChip />}
       <View style={isRow ? styles.rowText : styles.coverText}>
-        <Text variant={layout === 'lead' ? 'statistic' : 'headline'} numberOfLines={2}>
+        <Text
+          variant={layout === 'lead' ? 'statistic' : 'headline'}
+          numberOfLines={layout === 'tile' ? 2 : 3}
+        >
           {post.title}
         </Text>
         <BusinessLabel name={post.businessName} distance={distance} />

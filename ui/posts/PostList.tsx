@@ -7,6 +7,7 @@ import { useErrorMessage } from '../../state/errorMessage';
 import { useNearbyPosts } from '../../state/posts/nearbyPosts';
 import { useOfflineStatus } from '../../state/queries';
 import { spacing } from '../../theme';
+import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { OfflineBanner } from '../OfflineBanner';
 import { LoadingCard } from '../Placeholder';
@@ -34,6 +35,19 @@ function NoPostsCard({ filter, onClearFilters }: PostListProps) {
           ? { label: t('empty.clearFilters'), onPress: onClearFilters }
           : { label: t('empty.action'), onPress: () => router.push('/business') }
       }
+    />
+  );
+}
+
+function NewPostLink() {
+  const { t } = useTranslation('posts');
+  const router = useRouter();
+  return (
+    <Button
+      variant="text"
+      icon="storefront"
+      label={t('empty.action')}
+      onPress={() => router.push('/business')}
     />
   );
 }
@@ -76,7 +90,7 @@ export function PostList(props: PostListProps) {
   function renderFooter() {
     if (posts.length === 0) return null;
     if (query.isFetchingNextPage) return <LoadingCard />;
-    if (!query.isFetchNextPageError) return null;
+    if (!query.isFetchNextPageError) return query.hasNextPage ? null : <NewPostLink />;
     const retry = { label: t('common:retry'), onPress: () => void query.fetchNextPage() };
     return <Notice message={t('moreFailed')} action={retry} />;
   }
