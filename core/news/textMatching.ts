@@ -7,6 +7,14 @@ const DEVANAGARI_DIGITS = '०१२३४५६७८९';
 const SEPARATORS = /[^a-z0-9\u0900-\u0963]+/g;
 /** English and Hindi plural endings, in normalized spelling. */
 const PLURAL_ENDING = '(?:s|es|ों|ें|ओं|एं)?';
+/** The final letters that inflection replaces, each with a pattern of its forms. */
+const INFLECTED_ENDINGS: Partial<Record<string, string>> = {
+  y: '(?:y|ies)',
+  'ा': '(?:ा|े|ों)',
+  'ी': '(?:ी|ियां|ियों)',
+};
+/** In a shorter phrase, another ending usually makes another word: "दा", "दे". */
+const MIN_INFLECTED_LENGTH = 4;
 
 /** Reduces English or Hindi text to lower-case words separated by single spaces. */
 export function normalizeText(text: string): string {
@@ -20,9 +28,13 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
-/** Matches the normalized `phrase` at the start of a word, however its parts are spaced. */
+/** Matches the normalized `phrase` at the start of a word, however it is spaced or inflected. */
 function buildPhrasePattern(phrase: string): string {
-  return `(?:^| )${[...phrase.replaceAll(' ', '')].join(' ?')}`;
+  const letters = [...phrase.replaceAll(' ', '')];
+  const ending = letters.pop() ?? '';
+  const isInflected = letters.length + 1 >= MIN_INFLECTED_LENGTH;
+  const endingPattern = (isInflected && INFLECTED_ENDINGS[ending]) || ending;
+  return `(?:^| )${[...letters, endingPattern].join(' ?')}`;
 }
 
 export type TextMatcher = (text: string) => boolean;

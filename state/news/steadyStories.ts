@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 
 import {
   countNewStories,
@@ -9,6 +9,9 @@ import {
 } from '../../core/news/stories';
 import { useStories, type HeadlineList, type Headlines } from './headlines';
 
+/** A list that has settled after a pull can report a small positive offset. */
+const MAX_TOP_OFFSET = 8;
+
 export interface SteadyStories {
   stories: Story[];
   /** The response that `stories` comes from. */
@@ -16,8 +19,9 @@ export interface SteadyStories {
   /** Stories that a background refresh has loaded and `showLatest` would add. */
   newStoryCount: number;
   showLatest: () => void;
-  /** Requests headlines whatever their age, and shows the result. */
+  /** Requests headlines whatever their age, and shows them if the list is then at its top. */
   refresh: () => Promise<void>;
+  recordScrollOffset: (offset: number) => void;
 }
 
 /**
@@ -31,6 +35,7 @@ export function useSteadyStories(
 ): SteadyStories {
   const isFocused = useIsFocused();
   const [shownList, setShownList] = useState(query.data);
+  const scrollOffset = useRef(0);
   const shownStories = useStories(shownList, now);
   const stories = useMemo(
     () => filterStories(shownStories, filter, searchText),
@@ -47,6 +52,12 @@ export function useSteadyStories(
       ? countNewStories(filterStories(latestStories, filter, searchText), stories)
       : 0,
     showLatest: () => setShownList(query.data),
-    refresh: async () => setShownList((await query.refetch()).data),
+    async refresh() {
+      const { data } = await query.refetch();
+      if (scrollOffset.current <= MAX_TOP_OFFSET) setShownList(data);
+    },
+    recordScrollOffset(offset) {
+      scrollOffset.current = offset;
+    },
   };
 }

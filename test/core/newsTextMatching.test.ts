@@ -13,6 +13,7 @@ describe('search', () => {
     ['a half nasal for an anusvara', 'इन्दिरा', 'इंदिरा नगर में जाम'],
     ['an anusvara for a chandrabindu', 'गांव', 'गाँव में मेला'],
     ['a word that contains a joiner', 'कर्फ्यू', 'कर्\u200dफ्यू हटा'],
+    ['an inflected form', 'हादसा', 'सड़क हादसे में दो घायल'],
     ['Devanagari digits', 'सेक्टर ६२', 'सेक्टर-62 में आग'],
   ])('finds %s', (_, query, title) => {
     expect(createSearchMatcher(query)(title)).toBe(true);
@@ -40,6 +41,9 @@ describe('muted words', () => {
     ['accident', 'Two accidents on the ring road'],
     ['power cut', 'Power-cut in Aliganj'],
     ['हत्या', 'दो हत्याओं का खुलासा'],
+    ['robbery', 'Three robberies in a week'],
+    ['हादसा', 'सड़क हादसे में दो घायल'],
+    ['चोरी', 'चोरियों से लोग परेशान'],
     ['सडक', 'सड़कों पर गड्ढे'],
     ['आग', 'गोदाम में लगी आग।'],
   ])('%s matches "%s"', (word, title) => {

@@ -141,6 +141,18 @@ test('a background refresh leaves a scrolled list in place', async ({ app, page,
   await expect(getNewsRows(page).filter({ hasText: 'Road shut' })).toBeInViewport();
 });
 
+test('the offline banner leaves the list in place', async ({ app, page }) => {
+  await app.open('/news');
+  const row = getNewsRows(page).first();
+  await expect(row).toBeVisible();
+  const position = await row.boundingBox();
+
+  await app.goOffline();
+
+  await expect(page.getByTestId('news-screen').getByTestId('offline-banner')).toBeVisible();
+  expect(await row.boundingBox()).toEqual(position);
+});
+
 test('offline, a restart shows the saved stories with their time', async ({ app, page }) => {
   await app.open('/news');
   await expect(getNewsRows(page).first()).toBeVisible();

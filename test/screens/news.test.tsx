@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { act, screen, within } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { openBrowserAsync } from 'expo-web-browser';
 import { RefreshControl, Share } from 'react-native';
 
@@ -155,6 +155,21 @@ describe('refreshing', () => {
     await pullToRefresh();
 
     expect(await findHeadline('Road shut')).toBeOnTheScreen();
+  });
+
+  test('by pulling adds no row once the reader has scrolled down', async () => {
+    const headline = buildHeadline('Park opens');
+    const { handlers } = await renderNews([headline]);
+    await findHeadline('Park opens');
+    handlers.list_headlines = buildHeadlineList([buildHeadline('Road shut'), headline]);
+    await fireEvent.scroll(screen.getByTestId('news-list'), {
+      nativeEvent: { contentOffset: { x: 0, y: 60 } },
+    });
+
+    await pullToRefresh();
+
+    expect(await findButton('1 new story')).toBeOnTheScreen();
+    expect(screen.queryByText('Road shut')).toBeNull();
   });
 
   test('in the background adds no row until the reader asks', async () => {

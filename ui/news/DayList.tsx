@@ -12,6 +12,7 @@ import { Divider } from '../Divider';
 import { useContentPadding } from '../Screen';
 import { SectionHeader } from '../SectionHeader';
 import { usePullToRefresh } from '../usePullToRefresh';
+import { FLOATING_BANNER_CLEARANCE } from './FloatingOfflineBanner';
 import { useStoryRows } from './useStoryRows';
 
 interface DayListProps {
@@ -21,6 +22,7 @@ interface DayListProps {
   scrollResetKey: unknown;
   emptyState: ReactElement;
   onRefresh: () => Promise<void>;
+  onScroll: (offset: number) => void;
 }
 
 function DayHeading({ dayStart, now }: { dayStart: number; now: number }) {
@@ -38,7 +40,14 @@ function DayHeading({ dayStart, now }: { dayStart: number; now: number }) {
 }
 
 /** A virtualized list in which the rows of one day together draw one card. */
-export function DayList({ stories, now, scrollResetKey, emptyState, onRefresh }: DayListProps) {
+export function DayList({
+  stories,
+  now,
+  scrollResetKey,
+  emptyState,
+  onRefresh,
+  onScroll,
+}: DayListProps) {
   const styles = useStyles();
   const listRef = useRef<FlashListRef<DayListItem>>(null);
   const { paddingBottom } = useContentPadding();
@@ -76,12 +85,13 @@ export function DayList({ stories, now, scrollResetKey, emptyState, onRefresh }:
         getItemType={getItemKind}
         ListEmptyComponent={<View style={styles.empty}>{emptyState}</View>}
         refreshControl={refreshControl}
+        onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
         // Rows arrive only together with a scroll to the top, which anchoring would undo.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={{ paddingBottom }}
+        contentContainerStyle={{ paddingBottom: paddingBottom + FLOATING_BANNER_CLEARANCE }}
       />
       {sheet}
     </>

@@ -6,10 +6,8 @@ import { formatRelativeTime } from '../../core/time';
 import { useArea, useAreaNames } from '../../state/area';
 import { useLanguage } from '../../state/language';
 import { hasNeighbourhood, type Headlines } from '../../state/news/headlines';
-import { useOfflineStatus } from '../../state/queries';
 import { spacing } from '../../theme';
 import type { IconName } from '../Icon';
-import { OfflineBanner } from '../OfflineBanner';
 import { PillSwitcher } from '../PillSwitcher';
 import { RoundButton } from '../RoundButton';
 import { SearchField } from '../SearchField';
@@ -70,7 +68,6 @@ export function NewsHeader({
 }: NewsHeaderProps) {
   const { t } = useTranslation('news');
   const hasScopes = hasNeighbourhood(useArea());
-  const offlineStatus = useOfflineStatus([headlines.query]);
   const areaNames = useAreaNames();
   const isNarrow = useWindowDimensions().width < MIN_FULL_HEADER_WIDTH;
   const isSearching = searchText !== null;
@@ -116,7 +113,6 @@ export function NewsHeader({
           value={filter}
           onChange={onFilterChange}
         />
-        {headlines.query.data && <OfflineBanner {...offlineStatus} />}
         <OtherLanguageNotice headlines={headlines} />
       </View>
     </View>

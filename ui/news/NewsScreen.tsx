@@ -12,6 +12,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { Screen } from '../Screen';
 import { DayList } from './DayList';
+import { FloatingOfflineBanner } from './FloatingOfflineBanner';
 import { NewsHeader } from './NewsHeader';
 import { EmptyMessage, NoStoriesMessage } from './NoStoriesMessage';
 
@@ -20,17 +21,14 @@ function AreaNews({ headlines }: { headlines: Headlines }) {
   const styles = useStyles();
   const [filter, setFilter] = useState<StoryFilter>('all');
   const [searchText, setSearchText] = useState<string | null>(null);
-  const { stories, shownList, newStoryCount, showLatest, refresh } = useSteadyStories(
-    headlines,
-    filter,
-    searchText ?? '',
-  );
+  const { stories, shownList, newStoryCount, showLatest, refresh, recordScrollOffset } =
+    useSteadyStories(headlines, filter, searchText ?? '');
   const scrollResetKey = useMemo(
     () => [shownList, filter, searchText],
     [shownList, filter, searchText],
   );
   const { query, now } = headlines;
-  const { isOffline } = useOfflineStatus([query]);
+  const offlineStatus = useOfflineStatus([query]);
 
   function changeFilter(nextFilter: StoryFilter) {
     setFilter(nextFilter);
@@ -52,7 +50,7 @@ function AreaNews({ headlines }: { headlines: Headlines }) {
     if (newStoryCount > 0) {
       return { label: t('newStories', { count: newStoryCount }), onPress: showLatest };
     }
-    const hasFailed = query.isError && !isOffline && stories.length > 0;
+    const hasFailed = query.isError && !offlineStatus.isOffline && stories.length > 0;
     const onPress = () => void refresh();
     return hasFailed && { label: t('refreshFailed'), loading: query.isFetching, onPress };
   }
@@ -83,7 +81,9 @@ function AreaNews({ headlines }: { headlines: Headlines }) {
         scrollResetKey={scrollResetKey}
         emptyState={<Card>{renderEmptyMessage()}</Card>}
         onRefresh={refresh}
+        onScroll={recordScrollOffset}
       />
+      {query.data && <FloatingOfflineBanner {...offlineStatus} />}
     </Screen>
   );
 }
