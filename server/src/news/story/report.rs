@@ -3,20 +3,27 @@
 use chrono::{DateTime, Utc};
 
 use super::STORY_WINDOW;
-use super::terms::{Term, TermId, TermKind, extract_terms};
+use super::terms::{Term, TermId, TermKind, extract_terms, extract_topic_term};
 use crate::places::City;
 use crate::text::AnalyzedText;
 
 /// The least share of their titles' weight that two reports of one event have in common.
-const MIN_OVERLAP: f32 = 0.55;
-/// The same, when both name one location and one kind of event.
-const MIN_OVERLAP_AT_ONE_LOCATION: f32 = 0.42;
+const MIN_OVERLAP: f32 = 0.5;
+/// The same, when both name one kind of event, or one location and its details.
+const MIN_OVERLAP_OF_SAME_EVENT: f32 = 0.3;
+/// The least weight that the titles share: more than a location and a kind of event.
+const MIN_SHARED_WEIGHT: f32 = 3.5;
+/// Titles with one kind of event and `MIN_OVERLAP` need only this weight and one detail or location.
+const MIN_REWORDING_WEIGHT: f32 = 3.0;
 /// Without a shared location, this many shared details (rare words and numbers) are required.
 const MIN_DETAIL_COUNT: usize = 2;
+/// This many shared details outweigh a different number, site or kind of event.
+const CONCLUSIVE_DETAIL_COUNT: usize = 3;
 /// A publisher rarely reports one event twice, but often runs similar titles on different events.
 const MIN_SAME_PUBLISHER_OVERLAP: f32 = 0.9;
 /// A summary has many words, so sharing one of them means less.
 const SUMMARY_WEIGHT: f32 = 0.5;
+const DETAIL_KINDS: [TermKind; 2] = [TermKind::Rare, TermKind::Number];
 const PARTICIPANT_KINDS: [TermKind; 4] = [
     TermKind::Person,
     TermKind::Occupation,
@@ -40,8 +47,10 @@ impl Report {
         publisher: &str,
         published_at: DateTime<Utc>,
     ) -> Self {
+        let mut title = extract_terms(&text.title, text, city);
+        title.extend(extract_topic_term(text));
         Self {
-            title: extract_terms(&text.title, text, city),
+            title,
             summary: extract_terms(&text.summary, text, city),
             publisher: publisher.to_owned(),
             published_at,
@@ -63,44 +72,78 @@ impl Report {
             return None;
         }
         let overlap = (self.measure_coverage(other) + other.measure_coverage(self)) / 2.0;
-        let min_overlap = if self.publisher == other.publisher {
-            MIN_SAME_PUBLISHER_OVERLAP
-        } else {
-            MIN_OVERLAP_AT_ONE_LOCATION
-        };
-        (overlap >= min_overlap && self.has_same_details(other, overlap)).then_some(overlap)
+        let is_match = (self.publisher != other.publisher || overlap >= MIN_SAME_PUBLISHER_OVERLAP)
+            && self.has_enough_in_common(other, overlap)
+            && !self.is_contradicted_by(other);
+        is_match.then_some(overlap)
     }
 
-    fn has_same_details(&self, other: &Self, overlap: f32) -> bool {
-        if PARTICIPANT_KINDS
-            .into_iter()
-            .any(|kind| self.has_conflict(other, kind))
-        {
-            return false;
-        }
-        if self.has_location_of(other) || other.has_location_of(self) {
-            // Numbers may differ here, because a toll rises between reports.
-            return overlap >= MIN_OVERLAP || self.count_shared(other, &[TermKind::Event]) > 0;
-        }
+    fn has_enough_in_common(&self, other: &Self, overlap: f32) -> bool {
+        let has_same_event = self.count_shared(other, &[TermKind::Event]) > 0;
+        let is_specific = self.has_same_location(other)
+            && self.count_shared(other, &DETAIL_KINDS) >= MIN_DETAIL_COUNT;
+        let min_overlap = if has_same_event || is_specific {
+            MIN_OVERLAP_OF_SAME_EVENT
+        } else {
+            MIN_OVERLAP
+        };
+        let is_rewording = has_same_event && overlap >= MIN_OVERLAP;
+        let (min_weight, min_detail_count) = if is_rewording {
+            (MIN_REWORDING_WEIGHT, 1)
+        } else {
+            (MIN_SHARED_WEIGHT, MIN_DETAIL_COUNT)
+        };
+        let shared_weight = self
+            .measure_shared_weight(other)
+            .max(other.measure_shared_weight(self));
+        overlap >= min_overlap
+            && shared_weight >= min_weight
+            && (self.has_same_location(other)
+                || self.count_shared(other, &DETAIL_KINDS) >= min_detail_count)
+    }
+
+    fn is_contradicted_by(&self, other: &Self) -> bool {
+        let has_same_location = self.has_same_location(other);
         let has_two_locations =
             self.locations().next().is_some() && other.locations().next().is_some();
-        overlap >= MIN_OVERLAP
-            && !has_two_locations
-            && !self.has_conflict(other, TermKind::Number)
-            && self.count_shared(other, &[TermKind::Rare, TermKind::Number]) >= MIN_DETAIL_COUNT
+        if (has_two_locations && !has_same_location)
+            || PARTICIPANT_KINDS
+                .into_iter()
+                .any(|kind| self.has_conflict(other, &[kind]))
+        {
+            return true;
+        }
+        if self.count_shared(other, &DETAIL_KINDS) >= CONCLUSIVE_DETAIL_COUNT {
+            return false;
+        }
+        let has_other_event = self.is_disjoint(other, &[TermKind::Event]);
+        let has_other_site = self.is_disjoint(other, &[TermKind::Site, TermKind::Premises]);
+        if has_same_location {
+            // Numbers may differ here, because a toll rises between reports.
+            let detail_count = self.count_shared(other, &DETAIL_KINDS);
+            self.has_conflict(other, &[TermKind::KnownPlace])
+                || (has_other_event && detail_count < MIN_DETAIL_COUNT)
+                || (has_other_site && detail_count == 0)
+        } else {
+            has_other_event || has_other_site || self.is_disjoint(other, &[TermKind::Number])
+        }
     }
 
     /// Counts the terms of `kinds` that both titles have.
     fn count_shared(&self, other: &Self, kinds: &[TermKind]) -> usize {
-        let terms = self.title.iter().filter(|term| kinds.contains(&term.kind));
-        terms
+        self.list_terms(kinds)
             .filter(|term| contains_term(&other.title, term.id))
             .count()
     }
 
+    fn list_terms(&self, kinds: &[TermKind]) -> impl Iterator<Item = &Term> {
+        self.title.iter().filter(|term| kinds.contains(&term.kind))
+    }
+
     /// The locations in the title or, if it has none, in the summary.
     fn locations(&self) -> impl Iterator<Item = &Term> {
-        let is_location = |term: &&Term| term.kind == TermKind::Location;
+        let is_location =
+            |term: &&Term| matches!(term.kind, TermKind::KnownPlace | TermKind::Location);
         let has_title_location = self.title.iter().any(|term| is_location(&term));
         let terms = if has_title_location {
             &self.title
@@ -110,8 +153,9 @@ impl Report {
         terms.iter().filter(is_location)
     }
 
-    fn has_location_of(&self, other: &Self) -> bool {
-        other.locations().any(|location| self.contains(location.id))
+    fn has_same_location(&self, other: &Self) -> bool {
+        self.locations().any(|location| other.contains(location.id))
+            || other.locations().any(|location| self.contains(location.id))
     }
 
     fn contains(&self, id: TermId) -> bool {
@@ -120,6 +164,10 @@ impl Report {
 
     /// Returns the share of this title's weight that `other` contains.
     fn measure_coverage(&self, other: &Self) -> f32 {
+        self.measure_shared_weight(other) / self.title.iter().map(get_weight).sum::<f32>()
+    }
+
+    fn measure_shared_weight(&self, other: &Self) -> f32 {
         let get_shared_weight = |term: &Term| {
             if contains_term(&other.title, term.id) {
                 get_weight(term)
@@ -129,19 +177,18 @@ impl Report {
                 0.0
             }
         };
-        self.title.iter().map(get_shared_weight).sum::<f32>()
-            / self.title.iter().map(get_weight).sum::<f32>()
+        self.title.iter().map(get_shared_weight).sum()
     }
 
-    /// Whether each title has a term of `kind` that the other report lacks.
-    fn has_conflict(&self, other: &Self, kind: TermKind) -> bool {
-        let has_own_term = |report: &Self, other: &Self| {
-            report
-                .title
-                .iter()
-                .any(|term| term.kind == kind && !other.contains(term.id))
-        };
-        has_own_term(self, other) && has_own_term(other, self)
+    /// Whether each title has a term of `kinds` that the other report lacks.
+    fn has_conflict(&self, other: &Self, kinds: &[TermKind]) -> bool {
+        self.list_terms(kinds).any(|term| !other.contains(term.id))
+            && other.list_terms(kinds).any(|term| !self.contains(term.id))
+    }
+
+    /// Whether both titles have terms of `kinds`, and none in common.
+    fn is_disjoint(&self, other: &Self, kinds: &[TermKind]) -> bool {
+        self.has_conflict(other, kinds) && self.count_shared(other, kinds) == 0
     }
 }
 
@@ -151,8 +198,17 @@ fn contains_term(terms: &[Term], id: TermId) -> bool {
 
 fn get_weight(term: &Term) -> f32 {
     match term.kind {
-        TermKind::Common => 0.3,
-        TermKind::Location => 1.5,
-        _ => 1.0,
+        TermKind::Common | TermKind::Unit => 0.25,
+        TermKind::Generic
+        | TermKind::Site
+        | TermKind::Person
+        | TermKind::Occupation
+        | TermKind::Vehicle => 0.5,
+        TermKind::Event
+        | TermKind::Premises
+        | TermKind::Thing
+        | TermKind::Number
+        | TermKind::Rare => 1.0,
+        TermKind::KnownPlace | TermKind::Location => 2.0,
     }
 }

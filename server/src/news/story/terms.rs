@@ -1,16 +1,22 @@
 //! Reduces a title or a summary to terms. The vocabulary is in `data/news/story-words.txt`.
 
+use std::collections::HashMap;
 use std::hash::{BuildHasher, BuildHasherDefault, DefaultHasher};
+use std::ops::Range;
 use std::sync::LazyLock;
 
 use crate::news::relevance::{find_known_places, is_venue};
+use crate::news::topic::{Topic, classify_topic};
 use crate::places::{City, Gazetteer};
-use crate::text::{AnalyzedText, PhraseIndex, TokenizedText, normalize, parse_word_list};
+use crate::text::{
+    AnalyzedText, LetterCase, PhraseIndex, Separator, TokenizedText, normalize, parse_initials,
+    parse_word_list,
+};
 
 const STORY_WORDS: &str = include_str!("../../../data/news/story-words.txt");
 
 /// Inflections, longest first in each language.
-const SUFFIXES: [&str; 13] = [
+const SUFFIXES: [&str; 16] = [
     "ing",
     "ed",
     "es",
@@ -18,14 +24,20 @@ const SUFFIXES: [&str; 13] = [
     "e",
     "ियों",
     "ियां",
+    "िया",
+    "िए",
     "ों",
     "ें",
+    "ीं",
     "ा",
     "े",
     "ी",
     "ि",
 ];
+const SECTOR_WORDS: [&str; 2] = ["sector", "सेक्टर"];
 const MIN_STEM_LENGTH: usize = 3;
+/// A shorter stem is shared by unrelated words: "fire", "FIR".
+const MIN_EVENT_STEM_LENGTH: usize = 4;
 
 /// The hash of a stem or a concept.
 pub type TermId = u64;
@@ -33,6 +45,14 @@ pub type TermId = u64;
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum TermKind {
     Common,
+    /// A word that many events share, such as an outcome: killed, arrested.
+    Generic,
+    /// A kind of place: bridge, hospital.
+    Site,
+    /// A kind of building that reports describe rather than name: godown, shop.
+    Premises,
+    /// A unit of duration, age or size: hours, storey.
+    Unit,
     Event,
     Person,
     Occupation,
@@ -41,7 +61,9 @@ pub enum TermKind {
     Number,
     /// A word that the vocabulary lacks.
     Rare,
-    /// A known place, or a rare word that names where the event happened.
+    /// A city, state, well-known neighbourhood or numbered sector.
+    KnownPlace,
+    /// A rare word that seems to name where the event happened.
     Location,
 }
 
@@ -51,7 +73,7 @@ pub struct Term {
     pub kind: TermKind,
 }
 
-/// Maps a phrase to its term, or to `None` for a stop word.
+/// Maps a phrase to each of its terms, or to `None` for a stop word.
 static VOCABULARY: LazyLock<PhraseIndex<Option<Term>>> = LazyLock::new(|| {
     let mut index = PhraseIndex::default();
     for (key, phrases) in parse_word_list(STORY_WORDS) {
@@ -63,6 +85,10 @@ static VOCABULARY: LazyLock<PhraseIndex<Option<Term>>> = LazyLock::new(|| {
                     strip_suffix(&normalize(phrase)),
                     TermKind::Common,
                 )),
+                "generic" => concept(TermKind::Generic),
+                "site" => concept(TermKind::Site),
+                "premises" => concept(TermKind::Premises),
+                "unit" => concept(TermKind::Unit),
                 "event" => concept(TermKind::Event),
                 "person" => concept(TermKind::Person),
                 "occupation" => concept(TermKind::Occupation),
@@ -76,6 +102,20 @@ static VOCABULARY: LazyLock<PhraseIndex<Option<Term>>> = LazyLock::new(|| {
         }
     }
     index
+});
+
+/// The events by the stems of their words, so that the vocabulary need not list every verb form.
+static EVENTS_BY_STEM: LazyLock<HashMap<String, Term>> = LazyLock::new(|| {
+    let mut events = HashMap::new();
+    for (_, phrases) in parse_word_list(STORY_WORDS).filter(|&(key, _)| key == "event") {
+        for phrase in &phrases {
+            let stem = strip_suffix(&normalize(phrase)).to_owned();
+            if stem.chars().count() >= MIN_EVENT_STEM_LENGTH {
+                events.insert(stem, Term::new(phrases[0], TermKind::Event));
+            }
+        }
+    }
+    events
 });
 
 impl Term {
@@ -93,20 +133,59 @@ pub fn extract_terms(text: &TokenizedText, context: &AnalyzedText, city: &City) 
     let mut terms: Vec<Term> = Vec::new();
     let mut index = 0;
     while index < text.len() {
-        let (term, end) = if let Some(span) = places.next_if(|span| span.start <= index) {
-            (
-                build_place_term(text.get_span(span.clone()), city),
-                span.end.max(index),
-            )
+        let (found_terms, end) = if let Some(span) = places.next_if(|span| span.start <= index) {
+            let term = build_place_term(text.get_span(span.clone()), city);
+            (vec![term], span.end.max(index))
+        } else if is_thousands_group(text, index) {
+            (Vec::new(), index + 1)
         } else if let Some(found) = VOCABULARY.find_at(text, index) {
-            (found.values[0], found.span.end)
+            (found.values.to_vec(), found.span.end)
         } else {
-            (Some(build_word_term(text, index)), index + 1)
+            (vec![Some(build_word_term(text, index))], index + 1)
         };
-        terms.extend(term.filter(|term| terms.iter().all(|other| other.id != term.id)));
+        for term in found_terms.into_iter().flatten() {
+            if terms.iter().all(|other| other.id != term.id) {
+                terms.push(refine_term(term, text, index..end));
+            }
+        }
         index = end;
     }
     terms
+}
+
+/// Whether the word at `index` is the "000" of "20,000", which unrelated amounts share.
+fn is_thousands_group(text: &TokenizedText, index: usize) -> bool {
+    text.get_separator(index) == Separator::Comma
+        && text.is_number(index - 1)
+        && text.is_number(index)
+        && text.get_word(index).len() == 3
+}
+
+/// Reclassifies the term at `span` by the next word: "Paras hospital" is a location, and the number
+/// in "two days" is no count of victims or money.
+fn refine_term(term: Term, text: &TokenizedText, span: Range<usize>) -> Term {
+    let next_term = VOCABULARY
+        .find_at(text, span.end)
+        .filter(|_| text.get_separator(span.end) <= Separator::Hyphen)
+        .and_then(|found| found.values[0]);
+    let can_be_name = text.tokens()[span.start].case != LetterCase::Lower;
+    let kind = match (term.kind, next_term.map(|next| next.kind)) {
+        (TermKind::Rare, Some(TermKind::Site)) if can_be_name => TermKind::Location,
+        (TermKind::Number, Some(TermKind::Unit)) => TermKind::Generic,
+        (kind, _) => kind,
+    };
+    Term { kind, ..term }
+}
+
+/// Returns a detail for a disruption that affects a whole area, and so is rarely two events at once.
+pub fn extract_topic_term(text: &AnalyzedText) -> Option<Term> {
+    let name = match classify_topic(text)? {
+        Topic::Water => "topic:water",
+        Topic::Power => "topic:power",
+        Topic::Weather => "topic:weather",
+        Topic::Traffic | Topic::Safety => return None,
+    };
+    Some(Term::new(name, TermKind::Rare))
 }
 
 fn build_place_term(name: &str, city: &City) -> Option<Term> {
@@ -115,13 +194,19 @@ fn build_place_term(name: &str, city: &City) -> Option<Term> {
         || gazetteer
             .resolve_state(name)
             .is_some_and(|state| state.name == city.state);
-    (!is_shared).then(|| Term::new(strip_suffix(name), TermKind::Location))
+    (!is_shared).then(|| Term::new(strip_suffix(name), TermKind::KnownPlace))
 }
 
 fn build_word_term(text: &TokenizedText, index: usize) -> Term {
-    let word = text.get_word(index);
-    if text.is_number(index) {
+    // Hindi titles write an abbreviation in either script: एसएमएस, SMS.
+    let initials = parse_initials(text.get_word(index));
+    let word = initials.as_deref().unwrap_or(text.get_word(index));
+    if text.is_number(index) && index > 0 && SECTOR_WORDS.contains(&text.get_word(index - 1)) {
+        Term::new(text.get_span(index - 1..index + 1), TermKind::KnownPlace)
+    } else if text.is_number(index) {
         Term::new(word, TermKind::Number)
+    } else if let Some(&event) = EVENTS_BY_STEM.get(strip_suffix(word)) {
+        event
     } else if is_venue(text, &(index..index + 1)) {
         Term::new(strip_suffix(word), TermKind::Location)
     } else {

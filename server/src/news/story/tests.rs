@@ -74,6 +74,14 @@ fn different_amounts_without_a_location_do_not_merge() {
 }
 
 #[test]
+fn amounts_that_share_only_their_zeros_do_not_merge() {
+    assert!(!is_merged(
+        "Vigilance nabs clerk for Rs 20,000 bribe",
+        "Vigilance nabs surveyor for Rs 5,000 bribe"
+    ));
+}
+
+#[test]
 fn a_rising_toll_at_one_location_merges() {
     assert!(is_merged(
         "Two killed in Aliganj wall collapse",
@@ -86,6 +94,91 @@ fn a_verb_spelled_like_a_city_is_no_shared_location() {
     assert!(!is_merged(
         "बाबू 5 हजार रिश्वत लेते पकड़ा गया",
         "जेई 30 हजार रिश्वत लेते पकड़ा गया"
+    ));
+}
+
+#[test]
+fn different_kinds_of_event_at_one_location_do_not_merge() {
+    assert!(!is_merged(
+        "Two killed in Aliganj fire",
+        "Two killed in Aliganj crash"
+    ));
+}
+
+#[test]
+fn one_shared_word_does_not_join_different_kinds_of_event() {
+    assert!(!is_merged(
+        "Diamond polishers fall ill in Aliganj",
+        "Diamonds stolen in Aliganj"
+    ));
+}
+
+#[test]
+fn a_location_and_an_event_alone_do_not_join_dissimilar_titles() {
+    assert!(!is_merged(
+        "Export firm's brass ingots stolen in Aliganj",
+        "Servant steals savings, passport, laptop in Aliganj"
+    ));
+}
+
+#[test]
+fn a_numbered_sector_is_a_location() {
+    assert!(is_merged(
+        "Car rams workers in Sector 94",
+        "Labourers hurt in Sector 94 crash"
+    ));
+}
+
+#[test]
+fn different_premises_at_one_location_do_not_merge() {
+    assert!(!is_merged(FIRE, "Fire at Aliganj restaurant"));
+}
+
+#[test]
+fn branches_of_one_site_in_different_locations_do_not_merge() {
+    assert!(!is_merged(
+        "Fire at Apex hospital in Aliganj",
+        "Fire at Apex hospital in Chinhat"
+    ));
+}
+
+#[test]
+fn an_unlisted_verb_form_names_its_event() {
+    assert!(is_merged(
+        "Aliganj shops bulldozed",
+        "Civic body bulldozes Aliganj stores"
+    ));
+}
+
+#[test]
+fn the_name_of_a_site_is_a_shared_location() {
+    assert!(is_merged(
+        "Pakka bridge to be closed",
+        "Police to shut Pakka bridge"
+    ));
+}
+
+#[test]
+fn sites_with_different_names_do_not_merge() {
+    assert!(!is_merged(
+        "Apex hospital sealed, patients shifted",
+        "Sahara hospital sealed, patients shifted"
+    ));
+}
+
+#[test]
+fn a_duration_does_not_conflict_with_an_amount() {
+    assert!(is_merged(
+        "Metro fares hiked after 6 years",
+        "Metro fares go up by Rs 10"
+    ));
+}
+
+#[test]
+fn wordings_of_one_water_cut_merge() {
+    assert!(is_merged(
+        "Pipeline replacement to stop water supply in Gomti Nagar tomorrow",
+        "No water supply in Gomti Nagar for six hours tomorrow as main pipeline is replaced"
     ));
 }
 
