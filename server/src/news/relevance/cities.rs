@@ -5,6 +5,7 @@ use super::evidence::Evidence;
 use super::lexicon::Meaning;
 use super::localities::LocalityIndex;
 use super::mentions::{Mention, Role, is_common_word};
+use super::towns::find_distant_town_seat;
 use crate::places::City;
 use crate::text::AnalyzedText;
 
@@ -126,6 +127,9 @@ impl Story<'_> {
             Role::Possessive
         };
         let mut others = self.list_other_cities(&self.title, home, weakest_role);
+        if others.is_empty() && desk.initial_score != PREFIX_SCORE {
+            others.extend(find_distant_town_seat(self.title.text, home));
+        }
         if others.is_empty() {
             others = self.list_other_cities(&self.summary, home, Role::Venue);
         }

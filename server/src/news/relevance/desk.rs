@@ -10,10 +10,14 @@ use crate::text::{Separator, TokenizedText};
 const MAX_LABEL_WORD_COUNT: usize = 6;
 
 /// Returns the index in `mentions` of the place that a leading label names, as in "Agra News:",
-/// "UP:" or "आगरा, संवाददाता।".
+/// "UP:", "आगरा, संवाददाता।" or "Agra, Jan 9 (PTI)".
 pub fn find_label(text: &TokenizedText, mentions: &[Mention]) -> Option<usize> {
+    let follows_agency = |index: usize| {
+        text.get_separator(index - 1) == Separator::Bracket
+            && text.get_separator(index) == Separator::Bracket
+    };
     let end = (1..=MAX_LABEL_WORD_COUNT.min(text.len().saturating_sub(1)))
-        .find(|&index| text.get_separator(index) == Separator::Stop)?;
+        .find(|&index| text.get_separator(index) == Separator::Stop || follows_agency(index))?;
     let place_index = mentions.iter().position(|mention| !mention.is_cue())?;
     let place = &mentions[place_index];
     let mut index = 0;

@@ -10,7 +10,9 @@ use crate::text::{
 };
 
 /// Words that are followed by a number or a letter, as in "Sector 62".
-const UNITS: [&str; 6] = ["sector", "phase", "block", "pocket", "stage", "ward"];
+const UNITS: [&str; 7] = [
+    "sector", "phase", "block", "pocket", "stage", "ward", "scheme",
+];
 
 /// Shorter names that differ at all are mostly different words: Vashi and Vasai, बर्रा and बड़ा.
 const MIN_RESPELLED_LENGTH: usize = 7;

@@ -11,6 +11,7 @@ mod localities;
 mod mentions;
 mod neighbourhood;
 mod prepared;
+mod towns;
 
 pub use cities::{Origin, find_cities};
 pub use mentions::{find_known_places, is_venue};

@@ -10,7 +10,7 @@ use crate::text::{AnalyzedText, PhraseIndex, TokenizedText, parse_word_list};
 const TOPIC_WORDS: &str = include_str!("../../../data/news/topics.txt");
 
 /// The most words between a subject ("water supply") and its problem ("hit").
-const MAX_PAIR_DISTANCE: usize = 7;
+const MAX_PAIR_DISTANCE: usize = 9;
 
 /// The kind of disruption that a headline reports.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]

@@ -27,6 +27,31 @@ fn find_in_national_feed(title: &str) -> Vec<&'static str> {
 }
 
 #[test]
+fn a_distant_town_moves_a_story_to_its_district() {
+    assert_eq!(
+        find_in_city_feed("Chennai", "Two injured near Pollachi"),
+        ["Coimbatore"]
+    );
+}
+
+#[test]
+fn a_nearby_town_leaves_a_story_with_its_feed() {
+    assert_eq!(
+        find_in_city_feed("Chennai", "Two injured near Poonamallee"),
+        ["Chennai"]
+    );
+}
+
+#[test]
+fn a_news_agency_dateline_is_not_the_venue() {
+    let summary = "New Delhi, Jan 9 (PTI) The talks ended late on Saturday.";
+    assert_eq!(
+        find_names("Talks end without a deal", summary, Origin::default()),
+        NO_CITY
+    );
+}
+
+#[test]
 fn a_story_without_evidence_belongs_to_its_feed() {
     assert_eq!(
         find_in_city_feed("Pune", "Library extends its hours"),
