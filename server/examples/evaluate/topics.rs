@@ -6,13 +6,15 @@ use url::Url;
 use crate::figures::{Outcome, print_table};
 use crate::pipeline::{Item, MAX_ITEM_COUNT, serve_items};
 
-/// Topics do not depend on the city, so every row is published in this one's feed.
-const CITY: &str = "Lucknow";
+/// The feed of a row without a `city`.
+const DEFAULT_CITY: &str = "Lucknow";
 
 #[derive(Deserialize)]
 pub struct Row {
     id: String,
     language: String,
+    /// The city where the text is set, if it names one. The row is served only there.
+    city: Option<String>,
     title: String,
     summary: String,
     expected: Option<String>,
@@ -60,13 +62,14 @@ pub async fn evaluate_rows(rows: &[Row], server_url: &Url) -> anyhow::Result<Vec
 }
 
 fn build_item(row: &Row) -> Item<'_> {
+    let city = row.city.as_deref().unwrap_or(DEFAULT_CITY);
     Item {
         publisher: "Publisher",
         language: &row.language,
-        feed_city: CITY,
+        feed_city: city,
         title: &row.title,
         summary: &row.summary,
-        city: CITY,
+        city,
         neighbourhood: "",
     }
 }
