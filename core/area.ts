@@ -70,7 +70,7 @@ export function buildAreaList(
 }
 
 /** The saved area with the same neighbourhood and city as `area`, if any. */
-export function findDuplicateArea(areas: Area[], area: Area): Area | undefined {
+function findDuplicateArea(areas: Area[], area: Area): Area | undefined {
   return areas.find(
     ({ label, city, state }) =>
       label.toLowerCase() === area.label.toLowerCase() &&

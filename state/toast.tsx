@@ -28,7 +28,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
 
   const showToast = useCallback<ShowToast>((message, action) => {
-    // The toast sits at the bottom of the window, where an open keyboard would cover it.
+    // The toast is positioned at the bottom of the window, where an open keyboard would cover it.
     Keyboard.dismiss();
     setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, action, isVisible: true }));
   }, []);

@@ -35,7 +35,7 @@ export class Overrides {
   private overrides: Override[] = [];
   private stalledRequests: (() => void)[] = [];
 
-  /** Adds an override. The newest matching override wins. */
+  /** Adds an override. The newest matching override takes precedence. */
   add(override: Override): void {
     this.overrides.unshift({ ...override });
   }

@@ -22,22 +22,22 @@ export function useSpeech(text: string, onError: () => void) {
     useCallback(() => {
       if (!isSpeaking) return undefined;
       let isActive = true;
-      const finish = () => setIsSpeaking(false);
+      const clearSpeakingState = () => setIsSpeaking(false);
       speak(text, {
         language: VOICE_LANGUAGES[language],
         // The app's audio session on iOS follows the silent switch.
         useApplicationAudioSession: false,
-        onDone: finish,
+        onDone: clearSpeakingState,
         // Some engines report a requested stop as an error.
         onError: () => {
-          finish();
+          clearSpeakingState();
           if (isActive) onError();
         },
       });
       return () => {
         isActive = false;
         stopSpeaking();
-        finish();
+        clearSpeakingState();
       };
     }, [isSpeaking, language, onError, text]),
   );

@@ -11,7 +11,7 @@ const UNAVAILABLE_CODES = ['post_expired', 'post_hidden', 'post_paused', 'not_fo
 export type UnavailableReason = (typeof UNAVAILABLE_CODES)[number];
 
 /** Why the server no longer shows the post, or undefined when `error` is any other failure. */
-export function getUnavailableReason(error: unknown): UnavailableReason | undefined {
+function getUnavailableReason(error: unknown): UnavailableReason | undefined {
   const code = getProblem(error)?.code;
   return UNAVAILABLE_CODES.find((unavailableCode) => unavailableCode === code);
 }

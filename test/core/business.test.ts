@@ -10,7 +10,7 @@ import { buildManagedPost, business } from '../support/business';
 const NOW = Date.parse('2027-01-10T19:00:00Z');
 
 const validValues = { ...createNewPostValues(business, undefined, NOW), title: '20% off sweets' };
-const validate = (overrides) => validatePost({ ...validValues, ...overrides }, NOW);
+const validatePostWith = (overrides) => validatePost({ ...validValues, ...overrides }, NOW);
 const getDate = (dayCount) => getIstDate(NOW + dayCount * DAY_MS);
 
 describe('post form', () => {
@@ -42,7 +42,7 @@ describe('post form', () => {
     ['description', 'x'.repeat(501), 'too_long'],
     ['address', '', 'required'],
   ])('text case %# checks the length of %s', (field, text, expected) => {
-    expect(validate({ [field]: text })[field]).toBe(expected);
+    expect(validatePostWith({ [field]: text })[field]).toBe(expected);
   });
 
   test.each([
@@ -55,9 +55,9 @@ describe('post form', () => {
     [0, 90, { endDate: 'date_range_too_long' }],
     [366, 366, { startDate: 'out_of_range' }],
   ])('days %i to %i from today give %j', (startOffset, endOffset, expected) => {
-    expect(validate({ startDate: getDate(startOffset), endDate: getDate(endOffset) })).toEqual(
-      expected,
-    );
+    expect(
+      validatePostWith({ startDate: getDate(startOffset), endDate: getDate(endOffset) }),
+    ).toEqual(expected);
   });
 });
 

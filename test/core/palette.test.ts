@@ -13,21 +13,24 @@ function getContrastRatio(colors) {
   return Math.max(...luminances) / Math.min(...luminances);
 }
 
-const combine = (texts, backgrounds) =>
+const buildColorPairs = (texts, backgrounds) =>
   texts.flatMap((text) => backgrounds.map((background) => [text, background]));
 
 function listTextPairs(palette) {
   const { heading, body, muted, accent, danger, notice, success, violet, gradients } = palette;
   const bandTexts = Object.values(palette.bands).map(({ text }) => text);
   return [
-    ...combine(
+    ...buildColorPairs(
       [heading, body, muted, accent, danger, notice, success, violet, ...bandTexts],
       [palette.page, palette.card, palette.control, palette.tabBar],
     ),
     ...Object.values(palette.tones).map(({ text, tint }) => [text, tint]),
-    ...combine([palette.onAccent], [...gradients.primary.colors, danger]),
-    ...combine([palette.onHero, palette.onHeroMuted, palette.onHeroAccent], gradients.hero.colors),
-    ...combine([palette.onHero], gradients.emergency.colors),
+    ...buildColorPairs([palette.onAccent], [...gradients.primary.colors, danger]),
+    ...buildColorPairs(
+      [palette.onHero, palette.onHeroMuted, palette.onHeroAccent],
+      gradients.hero.colors,
+    ),
+    ...buildColorPairs([palette.onHero], gradients.emergency.colors),
   ];
 }
 

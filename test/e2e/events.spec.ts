@@ -1,8 +1,7 @@
 import { decidePost } from '../../dev/sample-data/postActions';
+import { KM_PER_LATITUDE_DEGREE } from '../support/nearbyPosts';
 import { areas, expect, test } from './support/fixtures';
 import { createLivePost, createOwner, createPendingPost } from './support/posts';
-
-const KM_PER_LATITUDE_DEGREE = 111.195;
 
 const getButton = (page, name) => page.getByRole('button', { name });
 const getListedPosts = (page) => page.getByTestId('post-list').getByTestId('post-card');

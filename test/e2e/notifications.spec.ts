@@ -6,7 +6,7 @@ const getBanners = (page) => page.getByTestId('system-notification');
 const waitForPoll = (page) =>
   page.waitForResponse((response) => response.url().includes('/api/notifications?'));
 
-async function turnOn(page, label) {
+async function enableChannel(page, label) {
   await Promise.all([waitForPoll(page), page.getByRole('switch', { name: label }).click()]);
 }
 
@@ -29,7 +29,7 @@ test('a notice arrives in the language of the resident and opens Home', async ({
   createAccount,
 }) => {
   await app.open('/settings', { language: 'hi' });
-  await turnOn(page, /^ब्रेकिंग/);
+  await enableChannel(page, /^ब्रेकिंग/);
   await sendNotice(await createAccount({ role: 'moderator' }));
 
   await restartAndPoll(page);
@@ -42,7 +42,7 @@ test('a notice arrives in the language of the resident and opens Home', async ({
 test('a notification is not repeated after a restart', async ({ app, page, createAccount }) => {
   const moderator = await createAccount({ role: 'moderator' });
   await app.open('/settings');
-  await turnOn(page, /^Breaking/);
+  await enableChannel(page, /^Breaking/);
   await sendNotice(moderator);
   await restartAndPoll(page);
   await expect(getBanners(page)).toHaveCount(1);
@@ -59,7 +59,7 @@ test('only an event whose radius covers the area notifies, and it opens the even
   createAccount,
 }) => {
   await app.open('/settings');
-  await turnOn(page, /^Events/);
+  await enableChannel(page, /^Events/);
   await publishNearbyEvent(createAccount, 'Lane cleanup', 2);
   const id = await publishNearbyEvent(createAccount, 'Kite festival', 3);
 

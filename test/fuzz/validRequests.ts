@@ -11,7 +11,7 @@ import { createPendingPost } from '../e2e/support/posts';
 
 const city = { city: 'Lucknow', state: 'Uttar Pradesh' };
 const point = { lat: 26.85, lon: 81 };
-const addressById = (id: string) => ({ path_parameters: { id } });
+const buildIdParameters = (id: string) => ({ path_parameters: { id } });
 
 async function buildPostRequests({ owner, moderator }: SampleDataContext) {
   const imageId = await uploadSampleImage(owner);
@@ -25,20 +25,20 @@ async function buildPostRequests({ owner, moderator }: SampleDataContext) {
   const business = { name: 'Kulhad Adda', category, phone: SAMPLE_PHONE, ...point };
   return {
     save_business: { body: { ...business, locationLabel: 'Gomti Nagar' } },
-    block_business: addressById(live.businessId),
-    unblock_business: addressById(live.businessId),
-    get_image: addressById(imageId),
-    get_image_thumbnail: addressById(imageId),
+    block_business: buildIdParameters(live.businessId),
+    unblock_business: buildIdParameters(live.businessId),
+    get_image: buildIdParameters(imageId),
+    get_image_thumbnail: buildIdParameters(imageId),
     list_nearby_posts: { query: point },
     create_post: { body: { post } },
-    update_post: { ...addressById(edited.id), body: post },
-    delete_post: addressById((await createPendingPost(owner)).id),
-    get_post: addressById(live.id),
-    pause_post: addressById(live.id),
-    resume_post: addressById(live.id),
-    record_post_view: addressById(live.id),
-    report_post: addressById(live.id),
-    decide_post: { ...addressById(pending.id), body: { action: 'approve', revision: 1 } },
+    update_post: { ...buildIdParameters(edited.id), body: post },
+    delete_post: buildIdParameters((await createPendingPost(owner)).id),
+    get_post: buildIdParameters(live.id),
+    pause_post: buildIdParameters(live.id),
+    resume_post: buildIdParameters(live.id),
+    record_post_view: buildIdParameters(live.id),
+    report_post: buildIdParameters(live.id),
+    decide_post: { ...buildIdParameters(pending.id), body: { action: 'approve', revision: 1 } },
   };
 }
 
@@ -56,7 +56,7 @@ async function buildNewsRequests({ owner }: SampleDataContext) {
   return {
     list_headlines: { query },
     create_brief: { body },
-    rate_brief: { ...addressById(brief.id), body: { isHelpful: false } },
+    rate_brief: { ...buildIdParameters(brief.id), body: { isHelpful: false } },
   };
 }
 
@@ -69,9 +69,9 @@ async function buildDirectoryRequests({ moderator }: SampleDataContext) {
   return {
     get_directory: { query: city },
     search_directory: { query: city },
-    save_directory_entry: { ...addressById(keptId), body },
-    check_directory_entry: addressById(keptId),
-    delete_directory_entry: addressById(deletedId),
+    save_directory_entry: { ...buildIdParameters(keptId), body },
+    check_directory_entry: buildIdParameters(keptId),
+    delete_directory_entry: buildIdParameters(deletedId),
     save_contact: { body: { type: 'family', name: 'Papa', phone: SAMPLE_PHONE } },
   };
 }
@@ -82,7 +82,7 @@ async function buildNotificationRequests({ moderator }: SampleDataContext) {
   await moderator.api.call('create_notice', { body: { ...notice, id } });
   return {
     create_notice: { body: notice },
-    withdraw_notice: addressById(id),
+    withdraw_notice: buildIdParameters(id),
     list_city_notices: { query: city },
     register_installation: { body: city },
     set_notification_preferences: { body: { briefTime: '07:30' } },

@@ -12,9 +12,9 @@ import { defineStoredValue } from '../../core/storage';
 import { respondWithProblem } from '../support/fakeHttp';
 import { gomtiNagar, gomtiNagarPlace } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
+import { getButton } from '../support/screen';
 
 const position = { lat: 26.85123, lon: 81.00456 };
-const getButton = (name) => screen.getByRole('button', { name });
 const getSearchField = () => screen.getByLabelText('Neighbourhood, city or PIN');
 const createLocation = (result) => ({ location: { getCurrentPosition: async () => result } });
 

@@ -12,6 +12,7 @@ import { respondWith, respondWithProblem } from '../support/fakeHttp';
 import { gomtiNagar } from '../support/fixtures';
 import { buildHeadline, buildHeadlineList, buildHeadlines } from '../support/news';
 import { renderApp } from '../support/renderApp';
+import { advanceTime } from '../support/screen';
 import { AIR_QUALITY_URL, buildWeatherHandlers, FORECAST_URL } from '../support/weather';
 
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
@@ -49,7 +50,6 @@ const buildSavedBrief = (dayCount = 0) => [
 
 const findText = async (text) => within(await screen.findByTestId('brief-screen')).findByText(text);
 const findRegenerateButton = () => screen.findByRole('button', { name: /^Regenerate/ });
-const advanceTime = (duration) => act(() => jest.advanceTimersByTimeAsync(duration));
 
 /** A handler that never answers, so that the request ends in its timeout. */
 const stallRequest = () =>

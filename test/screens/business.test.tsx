@@ -5,6 +5,7 @@ import { toPostValues } from '../../core/business/postForm';
 import { buildManagedPost, business, postImage } from '../support/business';
 import { respondWithProblem } from '../support/fakeHttp';
 import { renderApp } from '../support/renderApp';
+import { getButton } from '../support/screen';
 
 const livePost = buildManagedPost({ image: postImage });
 const EDIT_PATH = `/business/posts/${livePost.id}`;
@@ -15,7 +16,6 @@ const storedDraft = {
   values: { ...toPostValues(buildManagedPost()), title: 'An unsent offer' },
 };
 
-const getButton = (name) => screen.getByRole('button', { name });
 const getSubmitButton = () => getButton('Send for review');
 const getTitleInput = () => screen.getByLabelText('Title');
 

@@ -5,13 +5,13 @@ import { Share } from 'react-native';
 import { respondWithProblem } from '../support/fakeHttp';
 import { buildPost, buildPostSummary, getPointNorthOfArea } from '../support/nearbyPosts';
 import { renderApp } from '../support/renderApp';
+import { getButton } from '../support/screen';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   openURL: jest.fn(async () => true),
 }));
 
-const getButton = (name) => screen.getByRole('button', { name });
 const buildPage = (posts, nextCursor = null) => ({ posts, nextCursor });
 
 describe('the tab', () => {

@@ -4,6 +4,7 @@ import { buildManagedPost } from '../support/business';
 import { respondWithProblem } from '../support/fakeHttp';
 import { moderator } from '../support/fixtures';
 import { renderApp } from '../support/renderApp';
+import { getButton } from '../support/screen';
 
 const post = buildManagedPost({ status: 'pending', revision: 2 });
 const rejection = {
@@ -14,7 +15,6 @@ const rejection = {
   createdAt: '2027-01-01T00:00:00Z',
 };
 
-const getButton = (name) => screen.getByRole('button', { name });
 const getSheetButton = () => screen.getByLabelText('Reject');
 
 async function renderQueue(handlers = {}) {

@@ -30,7 +30,7 @@ async function pullToRefresh() {
 }
 
 /** Leaves the News tab and returns to it `minutes` later. */
-async function returnAfter(minutes) {
+async function reopenTabAfter(minutes) {
   await act(async () => router.navigate('/emergency'));
   jest.setSystemTime(Date.now() + minutes * MINUTE_MS);
   await act(async () => router.navigate('/news'));
@@ -140,10 +140,10 @@ describe('refreshing', () => {
     const { getRequests } = await renderNews([buildHeadline('Park opens')]);
     await findHeadline('Park opens');
 
-    await returnAfter(14);
+    await reopenTabAfter(14);
     expect(getRequests('list_headlines')).toHaveLength(1);
 
-    await returnAfter(1);
+    await reopenTabAfter(1);
     expect(getRequests('list_headlines')).toHaveLength(2);
   });
 
@@ -177,7 +177,7 @@ describe('refreshing', () => {
     const { handlers, user } = await renderNews([headline]);
     await findHeadline('Park opens');
     handlers.list_headlines = buildHeadlineList([buildHeadline('Road shut'), headline]);
-    await returnAfter(15);
+    await reopenTabAfter(15);
     const offer = await findButton('1 new story');
     expect(screen.queryByText('Road shut')).toBeNull();
 

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 
 import { respondWithProblem, stallRequest } from '../support/fakeHttp';
 import { renderApp } from '../support/renderApp';
@@ -8,6 +8,7 @@ import {
   queryScenarios,
   successHandlers,
 } from '../support/requestScenarios';
+import { advanceTime } from '../support/screen';
 
 const FAULTS = [
   ['fails', respondWithProblem(503, 'service_unavailable')],
@@ -19,7 +20,6 @@ const MAX_RECOVERY_TIME_MS = 120_000;
 const TOAST_EXPIRY_MS = 8000;
 const SETTLE_TIME_MS = 2000;
 
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const hasErrorMessage = () => screen.queryAllByText(ERROR_MESSAGE).length > 0;
 
 /** Runs the steps with `fault` as the operation's handler, and returns once the request failed. */

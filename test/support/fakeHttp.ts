@@ -42,7 +42,7 @@ function getRequestName({ method, url }) {
 export function createFakeHttp(handlers) {
   const requests = [];
 
-  async function adapter(config) {
+  async function handleRequest(config) {
     const name = getRequestName(config);
     const isJson = typeof config.data === 'string';
     const body = isJson ? JSON.parse(config.data) : config.data;
@@ -64,5 +64,5 @@ export function createFakeHttp(handlers) {
   }
 
   const getRequests = (name?) => requests.filter((request) => !name || request.name === name);
-  return { http: createAxios({ adapter }), getRequests };
+  return { http: createAxios({ adapter: handleRequest }), getRequests };
 }

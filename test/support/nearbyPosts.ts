@@ -1,6 +1,6 @@
 import { gomtiNagar } from './fixtures';
 
-const KM_PER_LATITUDE_DEGREE = 111.195;
+export const KM_PER_LATITUDE_DEGREE = 111.195;
 
 export function getPointNorthOfArea(distanceKm) {
   return { lat: gomtiNagar.lat + distanceKm / KM_PER_LATITUDE_DEGREE, lon: gomtiNagar.lon };

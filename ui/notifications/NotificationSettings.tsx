@@ -41,7 +41,7 @@ function usePermissionPrompt() {
     showToast(t('permission.failed'));
   }
 
-  function prompt(onGranted?: () => void) {
+  function promptForPermission(onGranted?: () => void) {
     requestPermission().then((isNowGranted) => {
       setWasRefused(!isNowGranted);
       if (isNowGranted) onGranted?.();
@@ -49,7 +49,7 @@ function usePermissionPrompt() {
   }
 
   const openSettings = () => void notifier.openSystemSettings().catch(reportFailure);
-  return { isGranted, wasRefused, prompt, openSettings };
+  return { isGranted, wasRefused, promptForPermission, openSettings };
 }
 
 /** The notification group of Settings. A switch turns on only with the system's permission. */
@@ -58,7 +58,7 @@ export function NotificationSettings() {
   const { preferences } = useStoredValue(preferencesValue);
   const updatePreferences = useUpdateNotificationPreferences();
   const sync = useNotificationSync();
-  const { isGranted, wasRefused, prompt, openSettings } = usePermissionPrompt();
+  const { isGranted, wasRefused, promptForPermission, openSettings } = usePermissionPrompt();
   const { city, title: area } = getDisplayNames(usePrimaryArea(), useLanguage());
   const isAnyOn = needsPolling(preferences) || preferences.dailyBrief;
 
@@ -70,7 +70,9 @@ export function NotificationSettings() {
         label={t(`channels.${channel}`)}
         hint={t(`hints.${channel}`, { city, area })}
         value={preferences[channel]}
-        onChange={(isOn) => (isOn ? prompt(() => setChannel(true)) : setChannel(false))}
+        onChange={(isOn) =>
+          isOn ? promptForPermission(() => setChannel(true)) : setChannel(false)
+        }
       />
     );
   }
@@ -85,7 +87,7 @@ export function NotificationSettings() {
     if (isGranted === false && isAnyOn) {
       return {
         message: t('permission.missing'),
-        action: { label: t('permission.allow'), onPress: () => prompt() },
+        action: { label: t('permission.allow'), onPress: () => promptForPermission() },
       };
     }
     if (sync.isError && needsPolling(preferences)) {
