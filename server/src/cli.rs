@@ -1,6 +1,6 @@
 //! The commands of the `aaspaas-server` binary.
 
-use clap::{Parser, Subcommand};
+use clap::{Arg, CommandFactory, FromArgMatches, Parser, Subcommand};
 
 use crate::accounts::{self, GrantModeratorArgs};
 use crate::config::Config;
@@ -29,7 +29,23 @@ enum Command {
     ImportDirectory(ImportArgs),
 }
 
+/// Treats an empty environment variable as unset, so that the default of `argument` applies.
+fn ignore_empty_variable(argument: Arg) -> Arg {
+    match argument.get_env().and_then(std::env::var_os) {
+        Some(value) if value.is_empty() => argument.env(None),
+        _ => argument,
+    }
+}
+
 impl Cli {
+    /// Parses the flags and environment variables. Exits the process if one is invalid.
+    pub fn parse_arguments() -> Self {
+        let matches = Self::command()
+            .mut_subcommands(|subcommand| subcommand.mut_args(ignore_empty_variable))
+            .get_matches();
+        Self::from_arg_matches(&matches).unwrap_or_else(|error| error.exit())
+    }
+
     pub async fn run(self) -> anyhow::Result<()> {
         telemetry::init_logging();
         match self.command {

@@ -24,6 +24,17 @@ async fn invalid_setting_stops_the_server_and_is_named(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn empty_optional_variable_counts_as_unset(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let mut command = build_serve_command(&app);
+    command.envs([("TRUSTED_PROXY_ADDRESSES", ""), ("GEMINI_MODEL", "")]);
+
+    let server = ServerProcess::spawn_command(&mut command).await;
+
+    assert_eq!(server.send_get("/health").await.status(), 200);
+}
+
+#[sqlx::test]
 async fn metrics_are_served_only_on_their_own_address(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let server = ServerProcess::start(&app).await;
