@@ -11,7 +11,7 @@ use super::catalog::Feed;
 use super::fetcher::Validators;
 use crate::time::Clock;
 
-/// How long a feed waits after the process that was polling it has died.
+/// How long a feed waits after the process that was polling it has crashed.
 const LEASE_DURATION: TimeDelta = TimeDelta::seconds(12);
 const LEASE_RENEWAL_INTERVAL: Duration = Duration::from_secs(3);
 const LEASE_RETRY_INTERVAL: Duration = Duration::from_millis(100);

@@ -65,7 +65,7 @@ pub(super) async fn store_headlines(
 
     let stored_count = upsert_headlines(connection, feed, &headlines, now).await?;
     insert_cities(connection, &headlines).await?;
-    flag_lists(connection, &headlines).await?;
+    mark_lists_for_grouping(connection, &headlines).await?;
     Ok(stored_count)
 }
 
@@ -176,7 +176,10 @@ async fn insert_cities(
     Ok(())
 }
 
-async fn flag_lists(connection: &mut PgConnection, headlines: &[NewHeadline]) -> sqlx::Result<()> {
+async fn mark_lists_for_grouping(
+    connection: &mut PgConnection,
+    headlines: &[NewHeadline],
+) -> sqlx::Result<()> {
     sqlx::query!(
         "INSERT INTO headline_lists (city, state, language)
          SELECT DISTINCT city, state, language FROM headline_cities WHERE headline_id = ANY($1)

@@ -72,7 +72,7 @@ impl Gazetteer {
     }
 
     /// Finds a city by its current, old, Hindi or district name. When `state` is absent or blank,
-    /// the most populous namesake wins.
+    /// the most populous namesake is selected.
     pub fn resolve_city(&self, name: &str, state: Option<&str>) -> Option<&City> {
         let indexes = self.city_indexes_by_name.get(&build_name_key(name))?;
         let mut namesakes = indexes.iter().map(|&index| &self.cities[index]);

@@ -13,7 +13,7 @@ pub(super) fn suggest_label(search_text: &str, city: &City) -> Option<String> {
             .resolve_city(&name_words.join(" "), Some(city.state))
             .is_some_and(|named_city| std::ptr::eq(named_city, city))
     };
-    // The last name wins ("Lucknow Road Lucknow"), and then the longest ("New Delhi").
+    // The last name takes precedence ("Lucknow Road Lucknow"), and then the longest ("New Delhi").
     let name_start = (1..=words.len())
         .rev()
         .find_map(|end| (0..end).find(|&start| is_city_name(&words[start..end])))?;

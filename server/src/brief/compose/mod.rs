@@ -62,7 +62,7 @@ impl Paragraph {
     }
 
     /// Removes the last entry. A sole entry that holds several sentences loses only the last one.
-    fn shorten(&mut self) {
+    fn remove_last_entry(&mut self) {
         if let [sole] = self.sentences.as_mut_slice()
             && let Some(length) = find_last_sentence_break(&sole.text)
         {
@@ -161,7 +161,7 @@ fn resolve_opening(opening: &DraftOpening, prompt: &Prompt) -> Option<BriefSente
 fn enforce_word_limit(paragraphs: &mut [Paragraph]) {
     while paragraphs.iter().map(Paragraph::count_words).sum::<usize>() >= WORD_LIMIT {
         if let Some(longest) = paragraphs.iter_mut().max_by_key(|p| p.count_words()) {
-            longest.shorten();
+            longest.remove_last_entry();
         }
     }
 }

@@ -1,4 +1,4 @@
-//! The only HTTP client that talks to publishers. It owns the timeout, the size limit,
+//! The only HTTP client for publishers. It owns the timeout, the size limit,
 //! conditional requests, robots.txt and the address guard.
 
 mod address_guard;

@@ -8,7 +8,7 @@ use sqlx::PgPool;
 use super::support::{BriefApp, build_blocked_reply, build_draft, build_error_reply, build_reply};
 use crate::support::ProblemAssertions;
 
-async fn regenerate(app: &BriefApp, index: u8) -> Value {
+async fn regenerate_brief(app: &BriefApp, index: u8) -> Value {
     app.create_brief(json!({ "regenerationIndex": index }))
         .await["regenerationsLeft"]
         .clone()
@@ -23,7 +23,7 @@ fn build_distinct_fields(aqi: u16, regeneration_index: u8) -> Value {
 async fn fourth_regeneration_is_refused(pool: PgPool) {
     let app = BriefApp::start(pool).await;
     for index in 0..=3 {
-        assert_eq!(regenerate(&app, index).await, 3 - index);
+        assert_eq!(regenerate_brief(&app, index).await, 3 - index);
     }
 
     for index in [1, 4] {
@@ -59,9 +59,9 @@ async fn regeneration_limit_holds_for_concurrent_requests_on_two_replicas(pool: 
 #[sqlx::test]
 async fn repeating_a_regeneration_uses_no_quota(pool: PgPool) {
     let app = BriefApp::start(pool).await;
-    regenerate(&app, 1).await;
+    regenerate_brief(&app, 1).await;
 
-    assert_eq!(regenerate(&app, 1).await, 2);
+    assert_eq!(regenerate_brief(&app, 1).await, 2);
 }
 
 #[sqlx::test]
@@ -75,7 +75,7 @@ async fn regeneration_that_another_resident_generated_uses_quota(pool: PgPool) {
         .expect_success()
         .await;
 
-    assert_eq!(regenerate(&app, 1).await, 2);
+    assert_eq!(regenerate_brief(&app, 1).await, 2);
 }
 
 #[sqlx::test]
@@ -87,13 +87,13 @@ async fn failure_uses_no_regeneration(pool: PgPool) {
         .expect_failure()
         .await;
 
-    assert_eq!(regenerate(&app, 1).await, 2);
+    assert_eq!(regenerate_brief(&app, 1).await, 2);
 }
 
 #[sqlx::test]
 async fn language_switch_uses_no_regeneration(pool: PgPool) {
     let app = BriefApp::start(pool).await;
-    regenerate(&app, 1).await;
+    regenerate_brief(&app, 1).await;
 
     let brief = app.create_brief(json!({ "language": "hi" })).await;
 
@@ -103,10 +103,10 @@ async fn language_switch_uses_no_regeneration(pool: PgPool) {
 #[sqlx::test]
 async fn regenerations_return_in_the_next_brief_day(pool: PgPool) {
     let app = BriefApp::start(pool).await;
-    regenerate(&app, 1).await;
+    regenerate_brief(&app, 1).await;
     app.clock.advance(TimeDelta::days(1));
 
-    assert_eq!(regenerate(&app, 0).await, 3);
+    assert_eq!(regenerate_brief(&app, 0).await, 3);
 }
 
 #[sqlx::test]

@@ -8,8 +8,8 @@ use uuid::Uuid;
 use super::proxy::DatabaseProxy;
 use super::support::*;
 use crate::news::support::NewsApp;
-use crate::support::TestApp;
 use crate::support::process::{ServerProcess, build_serve_command};
+use crate::support::{TestApp, count_rows, wait_until};
 
 /// The process polls no feeds.
 async fn start_behind_proxy(app: &TestApp) -> (ServerProcess, DatabaseProxy) {

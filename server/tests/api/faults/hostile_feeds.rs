@@ -13,9 +13,8 @@ use flate2::write::GzEncoder;
 use sqlx::PgPool;
 use tokio::net::TcpListener;
 
-use super::support::{count_rows, wait_until};
-use crate::support::TestApp;
 use crate::support::process::{ServerProcess, build_serve_command};
+use crate::support::{TestApp, count_rows, wait_until};
 
 const MEMORY_CAP_KIB: u64 = 250 * 1024;
 /// The path of each feed, and a part of the error that its poll must record.

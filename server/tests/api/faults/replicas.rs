@@ -5,9 +5,9 @@ use uuid::Uuid;
 
 use super::support::*;
 use crate::news::support::{FEED_COUNT, NewsApp};
-use crate::support::TestApp;
 use crate::support::posts::PostFixture;
 use crate::support::process::ServerProcess;
+use crate::support::{TestApp, count_rows, wait_until};
 
 async fn start_replicas(app: &TestApp) -> [ServerProcess; 2] {
     tokio::join!(ServerProcess::start(app), ServerProcess::start(app)).into()

@@ -9,9 +9,9 @@ use uuid::Uuid;
 
 use super::support::*;
 use crate::news::support::NewsApp;
-use crate::support::TestApp;
 use crate::support::posts::{PostFixture, parse_id};
 use crate::support::process::ServerProcess;
+use crate::support::{TestApp, count_rows, wait_until};
 
 #[sqlx::test]
 async fn acknowledged_writes_survive(pool: PgPool) {

@@ -1,35 +1,14 @@
 //! Stops a server at a chosen statement, and builds the requests that the fault tests share.
 
-use std::time::Duration;
-
 use chrono::TimeDelta;
 use reqwest::{Method, RequestBuilder};
 use serde_json::json;
-use sqlx::{AssertSqlSafe, PgPool, PgTransaction};
+use sqlx::{PgPool, PgTransaction};
 use uuid::Uuid;
 
 use crate::news::support::{LUCKNOW_QUERY, NewsApp, build_feed};
-use crate::support::TestUser;
 use crate::support::process::ServerProcess;
-
-const WAIT_TIMEOUT: Duration = Duration::from_mins(2);
-const WAIT_INTERVAL: Duration = Duration::from_millis(20);
-
-pub async fn wait_until(description: &str, mut condition: impl AsyncFnMut() -> bool) {
-    let polling = async {
-        while !condition().await {
-            tokio::time::sleep(WAIT_INTERVAL).await;
-        }
-    };
-    let result = tokio::time::timeout(WAIT_TIMEOUT, polling).await;
-    assert!(result.is_ok(), "timed out waiting until {description}");
-}
-
-/// `source` is the part of the query after `FROM`.
-pub async fn count_rows(pool: &PgPool, source: &str) -> i64 {
-    let query = AssertSqlSafe(format!("SELECT count(*) FROM {source}"));
-    sqlx::query_scalar(query).fetch_one(pool).await.unwrap()
-}
+use crate::support::{TestUser, count_rows, wait_until};
 
 /// Runs `statement` in a transaction that holds its locks until it ends.
 pub async fn hold_locks(pool: &PgPool, statement: &'static str) -> PgTransaction<'static> {

@@ -11,7 +11,6 @@ use sqlx::PgPool;
 use super::support::*;
 use crate::support::ProblemAssertions;
 
-const HOUR: TimeDelta = TimeDelta::hours(1);
 const CITY_TITLE: &str = "Lucknow zoo gets a new aviary";
 const NEIGHBOURHOOD_TITLE: &str = "Water supply in Gomti Nagar to be cut tomorrow";
 

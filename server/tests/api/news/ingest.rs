@@ -4,17 +4,10 @@ use chrono::{DateTime, TimeDelta, Utc};
 use sqlx::PgPool;
 
 use super::support::*;
+use crate::support::count_rows;
 
-const HOUR: TimeDelta = TimeDelta::hours(1);
 const TITLE: &str = "Lucknow road shut for repairs";
 const REVISED_TITLE: &str = "Lucknow road closed for repairs";
-
-async fn count_rows(pool: &PgPool) -> i64 {
-    sqlx::query_scalar("SELECT count(*) FROM headlines")
-        .fetch_one(pool)
-        .await
-        .unwrap()
-}
 
 #[sqlx::test]
 async fn filters_each_item_by_age(pool: PgPool) {
@@ -189,7 +182,7 @@ async fn prunes_headlines_after_seven_days(pool: PgPool) {
     app.clock.advance(TimeDelta::days(5));
     prune_news(app.state.clone()).await.unwrap();
 
-    assert_eq!(count_rows(&pool).await, 1);
+    assert_eq!(count_rows(&pool, "headlines").await, 1);
 }
 
 #[sqlx::test]

@@ -8,6 +8,7 @@ use wiremock::matchers::path;
 use wiremock::{Mock, Request, ResponseTemplate};
 
 use super::support::*;
+use crate::support::wait_until;
 
 const MINUTE: TimeDelta = TimeDelta::minutes(1);
 const TITLE: &str = "Lucknow zoo gets a new aviary";
@@ -23,17 +24,11 @@ async fn count_requests_after(app: &NewsApp, duration: TimeDelta) -> usize {
     app.list_requests("/lucknow").await.len()
 }
 
-async fn wait_until(condition: impl AsyncFn() -> bool) {
-    while !condition().await {
-        tokio::time::sleep(Duration::from_millis(10)).await;
-    }
-}
-
 /// Polls all feeds until `condition` holds, then cancels the poll, as killing the process does.
 async fn poll_until(app: &NewsApp, condition: impl AsyncFn() -> bool) {
     tokio::select! {
         summary = app.poll_feeds(FeedSelection::All) => panic!("the poll completed: {summary:?}"),
-        () = wait_until(condition) => {}
+        () = wait_until("the poll can be cancelled", condition) => {}
     }
 }
 
@@ -239,8 +234,14 @@ async fn renews_the_lease_of_a_slow_feed(pool: PgPool) {
         .await;
     let renewed_condition = format!("leased_until > '{}'", app.clock.now() + MINUTE);
     let advance_during_poll = async {
-        wait_until(async || count_feeds(&app, "poll_count = 1").await == FEED_COUNT - 1).await;
-        wait_until(async || !app.list_requests("/lucknow").await.is_empty()).await;
+        wait_until("the other feeds are polled", async || {
+            count_feeds(&app, "poll_count = 1").await == FEED_COUNT - 1
+        })
+        .await;
+        wait_until("the slow feed is requested", async || {
+            !app.list_requests("/lucknow").await.is_empty()
+        })
+        .await;
         app.clock.advance(MINUTE);
     };
 

@@ -14,6 +14,7 @@ use wiremock::{Mock, MockServer, Request, ResponseTemplate};
 
 use crate::support::TestApp;
 
+pub const HOUR: TimeDelta = TimeDelta::hours(1);
 pub const LUCKNOW_QUERY: &str = "/headlines?city=Lucknow&neighbourhood=Gomti+Nagar&language=en";
 
 /// Catalog rows in which the last cell is a path on the stand-in publisher.
@@ -68,7 +69,7 @@ impl NewsApp {
             .await
     }
 
-    /// Replaces all responses and forgets earlier requests. Other paths serve an empty feed.
+    /// Replaces all responses and clears the request log. Other paths serve an empty feed.
     pub async fn set_responses(&self, responses: &[(&str, ResponseTemplate)]) {
         self.publisher.reset().await;
         for (route, response) in responses {
