@@ -1,3 +1,4 @@
+import { hiddenSourcesValue } from '../../core/news/preferences';
 import { HOUR_MS, MINUTE_MS } from '../../core/time';
 import { buildHeadline, buildHeadlines } from '../support/news';
 import { areas, expect, test } from './support/fixtures';
@@ -111,6 +112,43 @@ test('search and muted words work in Devanagari', async ({ app, page, overrides 
   await page.getByRole('searchbox').fill('गोमती नगर');
 
   await expect(getNewsRows(page)).toHaveText([/आगरा का पेठा/]);
+});
+
+test('a word muted in Settings leaves the other rows on return', async ({
+  app,
+  page,
+  overrides,
+}) => {
+  overrideHeadlines(overrides, [buildHeadline('Road shut'), ...buildHeadlines(30)]);
+  await app.open('/news');
+  await expect(getNewsRows(page).filter({ hasText: 'Road shut' })).toBeVisible();
+  await page.getByTestId('news-screen').getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /^Muted words/ }).click();
+  await page.getByRole('textbox').fill('road');
+  await page.getByRole('button', { name: 'Mute word' }).click();
+
+  await page.goBack();
+  await page.goBack();
+
+  await expect(getNewsRows(page).filter({ hasText: 'Ward 1 gets' })).toBeInViewport();
+  await expect(getNewsRows(page).filter({ hasText: 'Ward 3 gets' })).toBeInViewport();
+  await expect(getNewsRows(page).filter({ hasText: 'Road shut' })).toHaveCount(0);
+});
+
+test('a source shown again in Settings refills an empty list', async ({ app, page, overrides }) => {
+  overrideHeadlines(overrides, buildHeadlines(30));
+  await app.open('/news', { storedValues: { [hiddenSourcesValue.key]: ['Awadh Bulletin'] } });
+  await page.getByTestId('news-screen').getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /^Hidden sources/ }).click();
+  await page
+    .getByLabel(/Awadh Bulletin/)
+    .last()
+    .click();
+
+  await page.goBack();
+  await page.goBack();
+
+  await expect(getNewsRows(page).filter({ hasText: 'Ward 3 gets' })).toBeInViewport();
 });
 
 test('a list of 200 is virtualized', async ({ app, page, overrides }) => {
