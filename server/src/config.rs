@@ -35,7 +35,7 @@ pub struct Config {
     pub trusted_proxy_addresses: Vec<IpNet>,
 
     /// Memory for cached headline lists and responses.
-    #[arg(long, env, default_value_t = 120)]
+    #[arg(long, env, default_value_t = 100)]
     pub headline_cache_megabytes: u32,
 
     #[command(flatten)]

@@ -58,9 +58,9 @@ pub enum Scope {
 #[serde(rename_all = "camelCase")]
 pub struct Headline {
     id: HeadlineId,
-    title: String,
-    link: String,
-    source_name: String,
+    title: Box<str>,
+    link: Box<str>,
+    source_name: Box<str>,
     pub published_at: DateTime<Utc>,
     scope: Scope,
     language: Language,

@@ -4,7 +4,7 @@ use std::ops::Range;
 
 use super::label::{Candidate, Direction, Label, Name, Unit};
 use super::localities::LocalityIndex;
-use super::prepared::{PreparedHeadline, Usage};
+use super::prepared::{PreparedHeadline, Script, Usage};
 use crate::places::City;
 use crate::text::Separator;
 
@@ -81,7 +81,7 @@ fn build_candidate<'a>(headline: &'a PreparedHeadline, span: &Range<usize>) -> C
         spelling: headline.get_spelling(span.clone()),
         is_devanagari: headline.words()[span.clone()]
             .iter()
-            .any(|word| word.is_devanagari),
+            .any(|word| word.script == Script::Devanagari),
         has_place_role: first.has_place_role || last.has_place_role,
         is_city: span.len() == 1 && first.usage == Usage::City,
     }
@@ -127,7 +127,7 @@ fn is_whole_name(headline: &PreparedHeadline, span: &Range<usize>) -> bool {
         && words
             .get(span.end)
             .is_none_or(|next| next.usage != Usage::InsideOtherPhrase);
-    is_start && is_end && !first.is_lower_case
+    is_start && is_end && first.script != Script::LowerCaseLatin
 }
 
 /// Whether `span` is "Andheri East" although `name` is "Andheri West".

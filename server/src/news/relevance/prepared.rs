@@ -23,10 +23,17 @@ pub(super) struct Word {
     spelling_end: u16,
     skeleton_end: u16,
     pub separator: Separator,
-    pub is_lower_case: bool,
-    pub is_devanagari: bool,
+    pub script: Script,
     pub usage: Usage,
     pub has_place_role: bool,
+}
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub(super) enum Script {
+    LowerCaseLatin,
+    Devanagari,
+    /// Capitalized words and numbers.
+    Other,
 }
 
 /// What the lexicon knows about a word in its context.
@@ -78,8 +85,11 @@ impl PreparedHeadline {
                 spelling_end,
                 skeleton_end,
                 separator: token.separator,
-                is_lower_case: token.case == LetterCase::Lower,
-                is_devanagari: is_devanagari(&word),
+                script: match token.case {
+                    LetterCase::Lower => Script::LowerCaseLatin,
+                    _ if is_devanagari(&word) => Script::Devanagari,
+                    _ => Script::Other,
+                },
                 usage,
                 has_place_role: has_place_role(text, &(index..index + 1)),
             });

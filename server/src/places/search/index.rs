@@ -20,7 +20,7 @@ pub(super) struct SearchIndex {
     ranges_by_city: HashMap<(&'static str, &'static str), Range<usize>>,
     /// The remaining fields hold indexes into `places`.
     sorted_by_key: Vec<usize>,
-    sorted_by_phonetic_key: Vec<(Box<str>, usize)>,
+    sorted_by_phonetic_key: Vec<usize>,
     prominent: Vec<usize>,
 }
 
@@ -50,10 +50,9 @@ impl SearchIndex {
         }
 
         let mut sorted_by_key: Vec<_> = (0..places.len()).collect();
-        sorted_by_key.sort_unstable_by_key(|&index| (&places[index].name.key, index));
-        let phonetic_keys = places.iter().map(|entry| entry.name.build_phonetic_key());
-        let mut sorted_by_phonetic_key: Vec<_> = phonetic_keys.map(Box::from).zip(0..).collect();
-        sorted_by_phonetic_key.sort_unstable();
+        sorted_by_key.sort_unstable_by_key(|&index| (places[index].name.key(), index));
+        let mut sorted_by_phonetic_key: Vec<_> = (0..places.len()).collect();
+        sorted_by_phonetic_key.sort_by_cached_key(|&index| places[index].name.build_phonetic_key());
         let prominent = (0..places.len())
             .filter(|&index| places[index].item.locality.kind <= LocalityKind::Town)
             .collect();
@@ -75,22 +74,20 @@ impl SearchIndex {
     /// The entries anywhere in India that start with `query` or sound like it, and the
     /// neighbourhoods and towns that are one typo away. An entry may occur more than once.
     pub fn find_candidates(&self, query: &Name) -> impl Iterator<Item = &Entry<Place>> {
-        let get_key = |index: usize| &self.places[index].name.key;
+        let get_key = |index: usize| self.places[index].name.key();
         let start = self
             .sorted_by_key
-            .partition_point(|&index| *get_key(index) < query.key);
+            .partition_point(|&index| get_key(index) < query.key());
         let continuations = self.sorted_by_key[start..]
             .iter()
-            .take_while(move |&&index| get_key(index).starts_with(&*query.key));
+            .take_while(move |&&index| get_key(index).starts_with(query.key()));
 
+        let build_key = |index: usize| self.places[index].name.build_phonetic_key();
         let phonetic_key = query.build_phonetic_key();
-        let start = self
-            .sorted_by_phonetic_key
-            .partition_point(|(key, _)| **key < *phonetic_key);
-        let homophones = self.sorted_by_phonetic_key[start..]
-            .iter()
-            .take_while(move |(key, _)| **key == *phonetic_key)
-            .map(|(_, index)| index);
+        let sorted = &self.sorted_by_phonetic_key;
+        let start = sorted.partition_point(|&index| build_key(index) < phonetic_key);
+        let end = sorted.partition_point(|&index| build_key(index) <= phonetic_key);
+        let homophones = &sorted[start..end];
 
         let typos = self
             .prominent

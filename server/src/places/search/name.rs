@@ -14,20 +14,20 @@ const SHARED_WORDS_SCORE: f64 = 0.76;
 const NUMBER_PREFIX_SCORE: f64 = 0.7;
 
 const MIN_SIMILARITY: f64 = 0.78;
-const MIN_TYPO_LETTER_COUNT: usize = 5;
-const MIN_SHARED_LETTER_COUNT: usize = 4;
+const MIN_TYPO_LETTER_COUNT: u32 = 5;
+const MIN_SHARED_LETTER_COUNT: u32 = 4;
 
 const DIRECTIONS: [&str; 4] = ["east", "west", "north", "south"];
 
 /// A name or a query in the forms that the comparisons need.
 #[derive(Debug)]
 pub(super) struct Name {
-    /// Canonical words, with a space before and after each.
-    padded_words: Box<str>,
-    /// The words without spaces, so that "Gomti Nagar" equals "Gomtinagar".
-    pub key: Box<str>,
-    letter_count: usize,
-    romanized: Box<str>,
+    /// The key, the padded words and the romanized spelling. The index holds about 180,000 names,
+    /// so they share one allocation.
+    forms: Box<str>,
+    key_end: u32,
+    padded_words_end: u32,
+    letter_count: u32,
     /// One bit per consonant class, to rule out unrelated names before an edit distance.
     consonant_set: u32,
 }
@@ -45,18 +45,33 @@ impl Name {
         let words: Vec<_> = normalized.split(' ').map(get_canonical_word).collect();
         let spaced_words = words.join(" ");
         let key = words.concat();
+        let padded_words = format!(" {spaced_words} ");
         let romanized = text::romanize(&spaced_words);
         Self {
             consonant_set: build_consonant_set(&romanized),
-            padded_words: format!(" {spaced_words} ").into(),
-            letter_count: key.chars().count(),
-            key: key.into(),
-            romanized: romanized.into(),
+            key_end: key.len() as u32,
+            padded_words_end: (key.len() + padded_words.len()) as u32,
+            letter_count: key.chars().count() as u32,
+            forms: [key, padded_words, romanized].concat().into(),
         }
     }
 
+    /// The words without spaces, so that "Gomti Nagar" equals "Gomtinagar".
+    pub fn key(&self) -> &str {
+        &self.forms[..self.key_end as usize]
+    }
+
+    /// Canonical words, with a space before and after each.
+    fn padded_words(&self) -> &str {
+        &self.forms[self.key_end as usize..self.padded_words_end as usize]
+    }
+
+    fn romanized(&self) -> &str {
+        &self.forms[self.padded_words_end as usize..]
+    }
+
     pub fn build_phonetic_key(&self) -> String {
-        text::build_phonetic_key(self.padded_words.trim())
+        text::build_phonetic_key(self.padded_words().trim())
     }
 
     /// How well this query matches `name`, from about 0.7 to 1, or `None` if it does not.
@@ -68,12 +83,12 @@ impl Name {
 
     /// Matches when `name` equals this query or continues it.
     pub fn score_prefix(&self, name: &Name) -> Option<f64> {
-        let remainder = name.key.strip_prefix(&*self.key)?;
+        let remainder = name.key().strip_prefix(self.key())?;
         Some(if remainder.is_empty() {
             EXACT_SCORE
-        } else if name.padded_words.starts_with(&*self.padded_words) {
+        } else if name.padded_words().starts_with(self.padded_words()) {
             WORD_PREFIX_SCORE
-        } else if self.key.ends_with(|last: char| last.is_ascii_digit()) {
+        } else if self.key().ends_with(|last: char| last.is_ascii_digit()) {
             NUMBER_PREFIX_SCORE
         } else {
             PREFIX_SCORE
@@ -90,13 +105,13 @@ impl Name {
     }
 
     fn score_sound(&self, name: &Name) -> Option<f64> {
-        let (length, name_length) = (self.romanized.len(), name.romanized.len());
+        let (length, name_length) = (self.romanized().len(), name.romanized().len());
         let has_similar_length = 3 * length.abs_diff(name_length) <= length.max(name_length) + 3;
         let differing_consonant_count = (self.consonant_set ^ name.consonant_set).count_ones();
         if !has_similar_length || differing_consonant_count > 1 {
             return None;
         }
-        let similarity = text::measure_similarity(&self.romanized, &name.romanized);
+        let similarity = text::measure_similarity(self.romanized(), name.romanized());
         (similarity >= MIN_SIMILARITY)
             .then_some(RESPELLING_SCORE - DISSIMILARITY_WEIGHT * (1.0 - similarity))
     }
@@ -109,22 +124,22 @@ impl Name {
             return false;
         }
         let is_equal = |(left, right): &(char, char)| left == right;
-        let (letters, name_letters) = (|| self.key.chars(), || name.key.chars());
+        let (letters, name_letters) = (|| self.key().chars(), || name.key().chars());
         let prefix = letters().zip(name_letters()).take_while(is_equal);
         let suffix = letters()
             .rev()
             .zip(name_letters().rev())
             .take_while(is_equal);
         // One edit leaves all but two letters at the ends, which rules out most names cheaply.
-        prefix.count() + suffix.count() + 2 >= self.letter_count.max(name.letter_count)
-            && strsim::osa_distance(&self.key, &name.key) <= 1
+        prefix.count() + suffix.count() + 2 >= self.letter_count.max(name.letter_count) as usize
+            && strsim::osa_distance(self.key(), name.key()) <= 1
     }
 
     /// Whether either contains all words of the other: "Saket Block J" finds Saket.
     fn shares_words_with(&self, name: &Name) -> bool {
         let contains = |outer: &Name, inner: &Name| {
             (MIN_SHARED_LETTER_COUNT..outer.letter_count).contains(&inner.letter_count)
-                && outer.padded_words.contains(&*inner.padded_words)
+                && outer.padded_words().contains(inner.padded_words())
         };
         contains(name, self) || contains(self, name)
     }
@@ -137,13 +152,13 @@ impl Name {
     }
 
     fn find_direction(&self) -> Option<&str> {
-        self.padded_words
+        self.padded_words()
             .split(' ')
             .find(|word| DIRECTIONS.contains(word))
     }
 
     fn extract_digits(&self) -> impl Iterator<Item = u8> {
-        self.key.bytes().filter(u8::is_ascii_digit)
+        self.key().bytes().filter(u8::is_ascii_digit)
     }
 }
 
