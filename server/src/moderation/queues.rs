@@ -111,16 +111,18 @@ async fn list_review_queue(
 ) -> ApiResult<Json<ReviewPage>> {
     let now = state.clock.now();
     let offset = i64::from(query.offset.unwrap_or_default());
+    // With OR in place of UNION ALL, PostgreSQL searches the whole array again for every row.
     let row = sqlx::query!(
         r#"WITH queued AS (
             SELECT id, is_auto_hidden, updated_at,
                 CASE WHEN status IN ('live', 'paused') OR is_auto_hidden THEN 'reported' ELSE status::text END AS queue
-            FROM posts
-            WHERE (
-                    status IN ('pending', 'hidden')
-                    OR (status IN ('live', 'paused') AND id = ANY(ARRAY(SELECT DISTINCT post_id FROM post_reports WHERE is_open)))
-                )
-                AND ends_at > $1
+            FROM (
+                SELECT * FROM posts WHERE status IN ('pending', 'hidden')
+                UNION ALL
+                SELECT * FROM posts
+                WHERE status IN ('live', 'paused') AND id = ANY(ARRAY(SELECT post_id FROM post_reports WHERE is_open))
+            ) candidates
+            WHERE ends_at > $1
                 AND business_id IS DISTINCT FROM (SELECT id FROM businesses WHERE owner_id = $2)
         )
         SELECT count(*) FILTER (WHERE queue = 'pending') AS "pending!",
