@@ -1,6 +1,7 @@
 import { createContext, useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, size, spacing } from '../theme';
 import { useRequiredContext } from './context';
@@ -23,8 +24,15 @@ const TOAST_DURATION_MS = 5000;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
+interface ToastProviderProps {
+  children: ReactNode;
+  /** `bottom` is above the tab bar or a pinned footer; `top` is under the top bar. */
+  position?: 'top' | 'bottom';
+}
+
 /** Shows one toast at a time; a new one replaces the current one. */
-export function ToastProvider({ children }: { children: ReactNode }) {
+export function ToastProvider({ children, position = 'bottom' }: ToastProviderProps) {
+  const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
 
   const showToast = useCallback<ShowToast>((message, action) => {
@@ -44,7 +52,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
           duration={TOAST_DURATION_MS}
           action={toast.action}
           onDismiss={() => setToast({ ...toast, isVisible: false })}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={position === 'top' ? { top: insets.top + size.topBar } : styles.wrapper}
           style={styles.toast}
         >
           {toast.message}

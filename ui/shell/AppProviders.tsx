@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { usePathname } from 'expo-router';
 import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -42,11 +43,13 @@ export function PresentationProviders({ children }: { children: ReactNode }) {
 /** Every provider of the app. Device storage must be loaded first. */
 export function AppProviders({ children }: { children: ReactNode }) {
   const [queryClient] = useState(createQueryClient);
+  // At the bottom of Welcome a toast would cover the sign-in button.
+  const toastPosition = usePathname() === '/welcome' ? 'top' : 'bottom';
   useNetworkMonitor();
   return (
     <PresentationProviders>
       <QueryClientProvider client={queryClient}>
-        <ToastProvider>
+        <ToastProvider position={toastPosition}>
           <SessionProvider>{children}</SessionProvider>
         </ToastProvider>
       </QueryClientProvider>
