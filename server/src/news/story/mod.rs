@@ -34,8 +34,9 @@ impl<Id> Default for StoryIndex<Id> {
     }
 }
 
-impl<Id> StoryIndex<Id> {
-    /// Returns the story of the most similar report of the same event, if there is one.
+impl<Id: PartialEq> StoryIndex<Id> {
+    /// Returns the story of the most similar report of the same event, if there is one and no
+    /// other report of that story sets it elsewhere.
     pub fn find_story(&self, report: &Report) -> Option<&Id> {
         let mut candidates: Vec<usize> = report
             .search_terms()
@@ -44,15 +45,18 @@ impl<Id> StoryIndex<Id> {
             .copied()
             .collect();
         candidates.sort_unstable();
-        candidates
+        let mut similar_reports = candidates
             .chunk_by(|left, right| left == right)
             .filter(|shared_terms| shared_terms.len() > 1)
-            .filter_map(|shared_terms| {
-                let (candidate, id) = &self.reports[shared_terms[0]];
-                Some((report.score_match(candidate)?, id))
-            })
-            .max_by(|(left, _), (right, _)| left.total_cmp(right))
-            .map(|(_, id)| id)
+            .map(|shared_terms| &self.reports[shared_terms[0]]);
+        let (_, story_id) = similar_reports
+            .clone()
+            .filter_map(|(candidate, id)| Some((report.score_match(candidate)?, id)))
+            .max_by(|(left, _), (right, _)| left.total_cmp(right))?;
+        // A report without a location must not link events in two locations.
+        let is_elsewhere = similar_reports
+            .any(|(candidate, id)| id == story_id && report.has_other_location(candidate));
+        (!is_elsewhere).then_some(story_id)
     }
 
     pub fn insert(&mut self, report: Report, story_id: Id) {

@@ -8,22 +8,31 @@ use crate::places::City;
 use crate::text::AnalyzedText;
 
 /// The least share of their titles' weight that two reports of one event have in common.
-const MIN_OVERLAP: f32 = 0.5;
+const MIN_OVERLAP: f32 = 0.4;
 /// The same, when both name one kind of event, or one location and its details.
 const MIN_OVERLAP_OF_SAME_EVENT: f32 = 0.3;
-/// The least weight that the titles share: more than a location and a kind of event.
-const MIN_SHARED_WEIGHT: f32 = 3.5;
-/// Titles with one kind of event and `MIN_OVERLAP` need only this weight and one detail or location.
-const MIN_REWORDING_WEIGHT: f32 = 3.0;
+/// Titles with one kind of event and this overlap are rewordings, which need fewer details.
+const MIN_REWORDING_OVERLAP: f32 = 0.5;
+/// At one location, an incident's numbers may differ from this overlap on, because a toll rises.
+const MIN_RISING_TOLL_OVERLAP: f32 = 0.6;
+/// The weight of a location and one more term. Two incidents in one neighbourhood can share it.
+const BASE_SHARED_WEIGHT: f32 = 3.0;
 /// Without a shared location, this many shared details (rare words and numbers) are required.
 const MIN_DETAIL_COUNT: usize = 2;
-/// This many shared details outweigh a different number, site or kind of event.
+/// The least weight that such titles share: two details alone can be one person's name.
+const MIN_DETAILED_WEIGHT: f32 = 2.5;
+/// This many shared details outweigh a different site or kind of incident, and more of them a
+/// different number.
 const CONCLUSIVE_DETAIL_COUNT: usize = 3;
 /// A publisher rarely reports one event twice, but often runs similar titles on different events.
 const MIN_SAME_PUBLISHER_OVERLAP: f32 = 0.9;
 /// A summary has many words, so sharing one of them means less.
 const SUMMARY_WEIGHT: f32 = 0.5;
-const DETAIL_KINDS: [TermKind; 2] = [TermKind::Rare, TermKind::Number];
+const DETAIL_KINDS: [TermKind; 3] = [TermKind::Rare, TermKind::Number, TermKind::SmallNumber];
+const NUMBER_KINDS: [TermKind; 2] = [TermKind::Number, TermKind::SmallNumber];
+const EVENT_KINDS: [TermKind; 2] = [TermKind::Incident, TermKind::Event];
+const SITE_KINDS: [TermKind; 2] = [TermKind::Site, TermKind::Premises];
+const SCENE_KINDS: [TermKind; 3] = [TermKind::Site, TermKind::Premises, TermKind::Vehicle];
 const PARTICIPANT_KINDS: [TermKind; 4] = [
     TermKind::Person,
     TermKind::Occupation,
@@ -72,61 +81,87 @@ impl Report {
             return None;
         }
         let overlap = (self.measure_coverage(other) + other.measure_coverage(self)) / 2.0;
-        let is_match = (self.publisher != other.publisher || overlap >= MIN_SAME_PUBLISHER_OVERLAP)
+        let is_match = overlap >= MIN_OVERLAP_OF_SAME_EVENT
+            && (self.publisher != other.publisher || self.is_repeated_by(other, overlap))
             && self.has_enough_in_common(other, overlap)
-            && !self.is_contradicted_by(other);
+            && !self.is_contradicted_by(other, overlap);
         is_match.then_some(overlap)
     }
 
+    /// Whether both reports have a location, and none in common.
+    pub(super) fn has_other_location(&self, other: &Self) -> bool {
+        self.locations().next().is_some()
+            && other.locations().next().is_some()
+            && !self.has_same_location(other)
+    }
+
+    /// Whether the titles are almost the same. The titles of a daily column differ only in a number.
+    fn is_repeated_by(&self, other: &Self, overlap: f32) -> bool {
+        overlap >= MIN_SAME_PUBLISHER_OVERLAP && !self.is_disjoint(other, &NUMBER_KINDS)
+    }
+
     fn has_enough_in_common(&self, other: &Self, overlap: f32) -> bool {
-        let has_same_event = self.count_shared(other, &[TermKind::Event]) > 0;
-        let is_specific = self.has_same_location(other)
-            && self.count_shared(other, &DETAIL_KINDS) >= MIN_DETAIL_COUNT;
-        let min_overlap = if has_same_event || is_specific {
-            MIN_OVERLAP_OF_SAME_EVENT
-        } else {
-            MIN_OVERLAP
-        };
-        let is_rewording = has_same_event && overlap >= MIN_OVERLAP;
-        let (min_weight, min_detail_count) = if is_rewording {
-            (MIN_REWORDING_WEIGHT, 1)
-        } else {
-            (MIN_SHARED_WEIGHT, MIN_DETAIL_COUNT)
-        };
+        let has_same_event = self.has_shared(other, &EVENT_KINDS);
+        let is_rewording = has_same_event && overlap >= MIN_REWORDING_OVERLAP;
+        let detail_count = self.count_shared(other, &DETAIL_KINDS);
+        let is_detailed = detail_count >= MIN_DETAIL_COUNT;
         let shared_weight = self
             .measure_shared_weight(other)
             .max(other.measure_shared_weight(self));
-        overlap >= min_overlap
-            && shared_weight >= min_weight
-            && (self.has_same_location(other)
-                || self.count_shared(other, &DETAIL_KINDS) >= min_detail_count)
+        if self.has_same_location(other) {
+            let is_distinctive = is_rewording
+                || self.has_shared(other, &[TermKind::Event])
+                || (self.has_shared(other, &[TermKind::Rare])
+                    && !self.is_disjoint(other, &EVENT_KINDS));
+            (overlap >= MIN_OVERLAP || has_same_event || is_detailed)
+                && (shared_weight > BASE_SHARED_WEIGHT
+                    || (is_distinctive && shared_weight >= BASE_SHARED_WEIGHT))
+        } else {
+            (overlap >= MIN_OVERLAP || has_same_event)
+                && ((is_detailed && shared_weight >= MIN_DETAILED_WEIGHT)
+                    || (is_rewording && detail_count > 0 && shared_weight >= BASE_SHARED_WEIGHT))
+        }
     }
 
-    fn is_contradicted_by(&self, other: &Self) -> bool {
-        let has_same_location = self.has_same_location(other);
-        let has_two_locations =
-            self.locations().next().is_some() && other.locations().next().is_some();
-        if (has_two_locations && !has_same_location)
+    fn is_contradicted_by(&self, other: &Self, overlap: f32) -> bool {
+        if self.has_other_location(other)
             || PARTICIPANT_KINDS
                 .into_iter()
                 .any(|kind| self.has_conflict(other, &[kind]))
         {
             return true;
         }
-        if self.count_shared(other, &DETAIL_KINDS) >= CONCLUSIVE_DETAIL_COUNT {
+        let detail_count = self.count_shared(other, &DETAIL_KINDS);
+        let has_same_location = self.has_same_location(other);
+        let has_other_number = self.is_disjoint(other, &NUMBER_KINDS);
+        if has_other_number && !has_same_location {
+            return detail_count <= CONCLUSIVE_DETAIL_COUNT;
+        }
+        if detail_count >= CONCLUSIVE_DETAIL_COUNT {
             return false;
         }
-        let has_other_event = self.is_disjoint(other, &[TermKind::Event]);
-        let has_other_site = self.is_disjoint(other, &[TermKind::Site, TermKind::Premises]);
-        if has_same_location {
-            // Numbers may differ here, because a toll rises between reports.
-            let detail_count = self.count_shared(other, &DETAIL_KINDS);
-            self.has_conflict(other, &[TermKind::KnownPlace])
-                || (has_other_event && detail_count < MIN_DETAIL_COUNT)
-                || (has_other_site && detail_count == 0)
+        let has_same_incident = self.has_shared(other, &[TermKind::Incident]);
+        let has_other_incident = self.is_disjoint(other, &[TermKind::Incident]);
+        // A fire in a car is not the fire in a shop.
+        let site_kinds: &[TermKind] = if has_same_incident {
+            &SCENE_KINDS
         } else {
-            has_other_event || has_other_site || self.is_disjoint(other, &[TermKind::Number])
+            &SITE_KINDS
+        };
+        let has_other_site = self.is_disjoint(other, site_kinds);
+        if has_same_location {
+            let has_other_toll =
+                has_same_incident && has_other_number && overlap < MIN_RISING_TOLL_OVERLAP;
+            self.has_conflict(other, &[TermKind::KnownPlace])
+                || (has_other_incident && detail_count < MIN_DETAIL_COUNT)
+                || ((has_other_site || has_other_toll) && detail_count == 0)
+        } else {
+            has_other_incident || has_other_site
         }
+    }
+
+    fn has_shared(&self, other: &Self, kinds: &[TermKind]) -> bool {
+        self.count_shared(other, kinds) > 0
     }
 
     /// Counts the terms of `kinds` that both titles have.
@@ -188,7 +223,7 @@ impl Report {
 
     /// Whether both titles have terms of `kinds`, and none in common.
     fn is_disjoint(&self, other: &Self, kinds: &[TermKind]) -> bool {
-        self.has_conflict(other, kinds) && self.count_shared(other, kinds) == 0
+        self.has_conflict(other, kinds) && !self.has_shared(other, kinds)
     }
 }
 
@@ -199,13 +234,14 @@ fn contains_term(terms: &[Term], id: TermId) -> bool {
 fn get_weight(term: &Term) -> f32 {
     match term.kind {
         TermKind::Common | TermKind::Unit => 0.25,
-        TermKind::Generic
-        | TermKind::Site
+        TermKind::Generic | TermKind::SmallNumber => 0.5,
+        TermKind::Site
+        | TermKind::Premises
         | TermKind::Person
         | TermKind::Occupation
-        | TermKind::Vehicle => 0.5,
-        TermKind::Event
-        | TermKind::Premises
+        | TermKind::Vehicle => 0.75,
+        TermKind::Incident
+        | TermKind::Event
         | TermKind::Thing
         | TermKind::Number
         | TermKind::Rare => 1.0,

@@ -9,8 +9,8 @@ use crate::news::relevance::{find_known_places, is_venue};
 use crate::news::topic::{Topic, classify_topic};
 use crate::places::{City, Gazetteer};
 use crate::text::{
-    AnalyzedText, LetterCase, PhraseIndex, Separator, TokenizedText, normalize, parse_initials,
-    parse_word_list,
+    AnalyzedText, LetterCase, PhraseIndex, Separator, TokenizedText, is_devanagari, normalize,
+    parse_initials, parse_word_list,
 };
 
 const STORY_WORDS: &str = include_str!("../../../data/news/story-words.txt");
@@ -34,10 +34,28 @@ const SUFFIXES: [&str; 16] = [
     "ी",
     "ि",
 ];
+/// Further inflections of Hindi verbs, longest first. Nouns end in them too, so only events lose them.
+const VERB_SUFFIXES: [&str; 11] = [
+    "ेंगे",
+    "ेंगी",
+    "ाकर",
+    "ेगा",
+    "ेगी",
+    "ाया",
+    "ाने",
+    "ाई",
+    "ाए",
+    "ने",
+    "कर",
+];
+/// A Hindi word before one of these is a participant, although the grammar also allows a place.
+const PARTICIPANT_MARKERS: [&str; 3] = ["ने", "समेत", "सहित"];
 const SECTOR_WORDS: [&str; 2] = ["sector", "सेक्टर"];
 const MIN_STEM_LENGTH: usize = 3;
-/// A shorter stem is shared by unrelated words: "fire", "FIR".
-const MIN_EVENT_STEM_LENGTH: usize = 4;
+/// A shorter English stem is shared by unrelated words: "fire", "FIR".
+const MIN_ENGLISH_EVENT_STEM_LENGTH: usize = 4;
+/// Counts that many unrelated reports share.
+const SMALL_NUMBERS: [&str; 3] = ["1", "2", "3"];
 
 /// The hash of a stem or a concept.
 pub type TermId = u64;
@@ -53,12 +71,17 @@ pub enum TermKind {
     Premises,
     /// A unit of duration, age or size: hours, storey.
     Unit,
+    /// An accident or a crime, which can happen twice in one place on one day.
+    Incident,
+    /// Anything else that happens: a protest, a closure.
     Event,
     Person,
     Occupation,
     Vehicle,
     Thing,
     Number,
+    /// One of `SMALL_NUMBERS`.
+    SmallNumber,
     /// A word that the vocabulary lacks.
     Rare,
     /// A city, state, well-known neighbourhood or numbered sector.
@@ -89,13 +112,14 @@ static VOCABULARY: LazyLock<PhraseIndex<Option<Term>>> = LazyLock::new(|| {
                 "site" => concept(TermKind::Site),
                 "premises" => concept(TermKind::Premises),
                 "unit" => concept(TermKind::Unit),
+                "incident" => concept(TermKind::Incident),
                 "event" => concept(TermKind::Event),
                 "person" => concept(TermKind::Person),
                 "occupation" => concept(TermKind::Occupation),
                 "vehicle" => concept(TermKind::Vehicle),
                 "thing" => concept(TermKind::Thing),
                 "synonyms" => concept(TermKind::Rare),
-                _ if key.parse::<u32>().is_ok() => Some(Term::new(key, TermKind::Number)),
+                _ if key.parse::<u32>().is_ok() => Some(build_number_term(key)),
                 _ => panic!("unknown class in story-words.txt: {key}"),
             };
             index.insert(phrase, term);
@@ -104,14 +128,20 @@ static VOCABULARY: LazyLock<PhraseIndex<Option<Term>>> = LazyLock::new(|| {
     index
 });
 
-/// The events by the stems of their words, so that the vocabulary need not list every verb form.
+/// The events and incidents by the stems of their words, so that the vocabulary need not list every
+/// verb form.
 static EVENTS_BY_STEM: LazyLock<HashMap<String, Term>> = LazyLock::new(|| {
     let mut events = HashMap::new();
-    for (_, phrases) in parse_word_list(STORY_WORDS).filter(|&(key, _)| key == "event") {
+    for (key, phrases) in parse_word_list(STORY_WORDS) {
+        let kind = match key {
+            "incident" => TermKind::Incident,
+            "event" => TermKind::Event,
+            _ => continue,
+        };
         for phrase in &phrases {
-            let stem = strip_suffix(&normalize(phrase)).to_owned();
-            if stem.chars().count() >= MIN_EVENT_STEM_LENGTH {
-                events.insert(stem, Term::new(phrases[0], TermKind::Event));
+            let stem = strip_verb_suffix(&normalize(phrase)).to_owned();
+            if is_devanagari(&stem) || stem.len() >= MIN_ENGLISH_EVENT_STEM_LENGTH {
+                events.entry(stem).or_insert(Term::new(phrases[0], kind));
             }
         }
     }
@@ -171,7 +201,7 @@ fn refine_term(term: Term, text: &TokenizedText, span: Range<usize>) -> Term {
     let can_be_name = text.tokens()[span.start].case != LetterCase::Lower;
     let kind = match (term.kind, next_term.map(|next| next.kind)) {
         (TermKind::Rare, Some(TermKind::Site)) if can_be_name => TermKind::Location,
-        (TermKind::Number, Some(TermKind::Unit)) => TermKind::Generic,
+        (TermKind::Number | TermKind::SmallNumber, Some(TermKind::Unit)) => TermKind::Generic,
         (kind, _) => kind,
     };
     Term { kind, ..term }
@@ -204,20 +234,37 @@ fn build_word_term(text: &TokenizedText, index: usize) -> Term {
     if text.is_number(index) && index > 0 && SECTOR_WORDS.contains(&text.get_word(index - 1)) {
         Term::new(text.get_span(index - 1..index + 1), TermKind::KnownPlace)
     } else if text.is_number(index) {
-        Term::new(word, TermKind::Number)
-    } else if let Some(&event) = EVENTS_BY_STEM.get(strip_suffix(word)) {
+        build_number_term(word)
+    } else if let Some(&event) = EVENTS_BY_STEM.get(strip_verb_suffix(word)) {
         event
-    } else if is_venue(text, &(index..index + 1)) {
+    } else if is_venue(text, &(index..index + 1))
+        && !PARTICIPANT_MARKERS.contains(&text.get_word(index + 1))
+    {
         Term::new(strip_suffix(word), TermKind::Location)
     } else {
         Term::new(strip_suffix(word), TermKind::Rare)
     }
 }
 
+fn build_number_term(digits: &str) -> Term {
+    if SMALL_NUMBERS.contains(&digits) {
+        Term::new(digits, TermKind::SmallNumber)
+    } else {
+        Term::new(digits, TermKind::Number)
+    }
+}
+
 fn strip_suffix(word: &str) -> &str {
-    SUFFIXES
+    find_stem(word, &SUFFIXES).unwrap_or(word)
+}
+
+fn strip_verb_suffix(word: &str) -> &str {
+    find_stem(word, &VERB_SUFFIXES).unwrap_or_else(|| strip_suffix(word))
+}
+
+fn find_stem<'a>(word: &'a str, suffixes: &[&str]) -> Option<&'a str> {
+    suffixes
         .iter()
         .filter_map(|suffix| word.strip_suffix(suffix))
         .find(|stem| stem.chars().count() >= MIN_STEM_LENGTH)
-        .unwrap_or(word)
 }

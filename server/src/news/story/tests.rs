@@ -201,6 +201,13 @@ fn similar_titles_of_one_publisher_do_not_merge() {
 }
 
 #[test]
+fn editions_of_a_daily_column_do_not_merge() {
+    let title = "Vegetable, fruit, grain and spice prices on March";
+    let second = build_report(&format!("{title} 3"), "Daily", TimeDelta::hours(23));
+    assert!(!is_merged_with(&format!("{title} 2"), second));
+}
+
+#[test]
 fn reports_outside_the_window_do_not_merge() {
     let second = build_report(SAME_FIRE, "Herald", STORY_WINDOW + TimeDelta::minutes(1));
     assert!(!is_merged_with(FIRE, second));
@@ -219,6 +226,108 @@ fn the_most_similar_story_wins() {
         index.find_story(&build_report(SAME_FIRE, "Herald", TimeDelta::zero())),
         Some(&0)
     );
+}
+
+#[test]
+fn a_location_and_a_rare_word_merge() {
+    assert!(is_merged(
+        "Python found in Aliganj",
+        "Python slithers into Aliganj"
+    ));
+}
+
+#[test]
+fn a_location_and_a_rare_word_do_not_join_different_events() {
+    assert!(!is_merged(
+        "Library opens in Aliganj",
+        "Fire at Aliganj library"
+    ));
+}
+
+#[test]
+fn a_location_and_a_small_toll_do_not_merge() {
+    assert!(!is_merged(
+        "Two killed by bees in Aliganj",
+        "Two killed in Aliganj fire"
+    ));
+}
+
+#[test]
+fn a_location_and_an_event_that_is_no_incident_merge() {
+    assert!(is_merged(
+        "Vendors protest eviction notices in Aliganj",
+        "Angry hawkers stage noisy dharna in Aliganj"
+    ));
+}
+
+#[test]
+fn an_incident_merges_with_its_consequence() {
+    assert!(is_merged(
+        "Lift falls at Apex hospital",
+        "Apex hospital sealed over lift"
+    ));
+}
+
+#[test]
+fn two_details_and_an_outcome_merge_without_a_location() {
+    assert!(is_merged("Otter pups rescued", "Keepers rescue otter pups"));
+}
+
+#[test]
+fn a_vehicle_and_a_building_are_different_scenes() {
+    assert!(!is_merged(
+        "Car catches fire in Aliganj",
+        "Fire at Aliganj godown"
+    ));
+}
+
+#[test]
+fn different_numbers_keep_dissimilar_incidents_at_one_location_apart() {
+    assert!(!is_merged(
+        "Four pilgrims killed in Aliganj crash",
+        "Nine wedding guests killed in Aliganj crash"
+    ));
+}
+
+#[test]
+fn three_details_do_not_outweigh_different_amounts() {
+    assert!(!is_merged(
+        "Banker loses Rs 40 lakh in fake courier parcel scam",
+        "Dentist loses Rs 15 lakh in fake courier parcel scam"
+    ));
+}
+
+#[test]
+fn an_unlisted_hindi_verb_form_names_its_event() {
+    assert!(is_merged(
+        "अलीगंज में दुकानें तोड़ने पहुंची टीम",
+        "अलीगंज में दुकानों पर बुलडोजर"
+    ));
+}
+
+#[test]
+fn the_subject_of_a_hindi_verb_is_no_location() {
+    assert!(is_merged(
+        "ग्रामीणों ने अजगर और नेवला पकड़ा",
+        "अलीगंज में अजगर और नेवला पकड़ा"
+    ));
+}
+
+#[test]
+fn a_report_without_a_location_does_not_link_two_locations() {
+    let mut index = StoryIndex::default();
+    for title in [
+        "Ancient banyan uprooted in Aliganj",
+        "Ancient banyan uprooted",
+    ] {
+        index.insert(build_report(title, "Daily", TimeDelta::zero()), ());
+    }
+    let report = build_report(
+        "Ancient banyan uprooted in Chinhat",
+        "Herald",
+        TimeDelta::zero(),
+    );
+    assert_eq!(index.find_story(&report), None);
 }
 
 const TITLE_PATTERN: &str =
