@@ -51,7 +51,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
               <Icon name={icon} size={24} color={color} weight={isSelected ? 'fill' : 'regular'} />
-              <Text variant="tab" color={color} numberOfLines={1}>
+              <Text variant="tab" color={color} numberOfLines={1} adjustsFontSizeToFit>
                 {t(labelKey)}
               </Text>
             </Touchable>

@@ -26,7 +26,7 @@ export function ModerationTools() {
           style={styles.tool}
         >
           <Icon name={icon} color="accent" weight="duotone" />
-          <Text variant="control" numberOfLines={1} style={styles.label}>
+          <Text variant="control" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
             {t(`tools.${key}`)}
           </Text>
           <Icon name="caretRight" size={13} color="muted" weight="bold" />
