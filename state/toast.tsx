@@ -4,6 +4,7 @@ import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, size, spacing } from '../theme';
+import { palettes } from '../theme/palette';
 import { useRequiredContext } from './context';
 
 interface ToastAction {
@@ -21,12 +22,15 @@ interface Toast {
 }
 
 const TOAST_DURATION_MS = 5000;
+const LIGHT_TOAST_THEME = {
+  colors: { inverseSurface: palettes.light.card, inverseOnSurface: palettes.light.heading },
+};
 
 const ToastContext = createContext<ShowToast | null>(null);
 
 interface ToastProviderProps {
   children: ReactNode;
-  /** `bottom` is above the tab bar or a pinned footer; `top` is under the top bar. */
+  /** `bottom` is above the tab bar or a pinned footer; `top` is white, to lie on a hero. */
   position?: 'top' | 'bottom';
 }
 
@@ -53,6 +57,7 @@ export function ToastProvider({ children, position = 'bottom' }: ToastProviderPr
           action={toast.action}
           onDismiss={() => setToast({ ...toast, isVisible: false })}
           wrapperStyle={position === 'top' ? { top: insets.top + size.topBar } : styles.wrapper}
+          theme={position === 'top' ? LIGHT_TOAST_THEME : undefined}
           style={styles.toast}
         >
           {toast.message}

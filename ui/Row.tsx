@@ -31,17 +31,19 @@ export function Row({ label, hint, icon, danger, value, trailing, onPress, ...pr
   const content = (
     <View style={[styles.row, props.disabled && styles.disabled]}>
       {icon && <Icon name={icon} color={danger ? 'danger' : 'accent'} />}
-      <View style={styles.labels}>
-        <Text variant="headline" color={danger ? 'danger' : 'heading'}>
-          {label}
-        </Text>
-        {hint && <Text variant="caption">{hint}</Text>}
+      <View style={styles.texts}>
+        <View style={styles.labels}>
+          <Text variant="headline" color={danger ? 'danger' : 'heading'}>
+            {label}
+          </Text>
+          {hint && <Text variant="caption">{hint}</Text>}
+        </View>
+        {value && (
+          <Text variant="secondary" numberOfLines={2} style={styles.value}>
+            {value}
+          </Text>
+        )}
       </View>
-      {value && (
-        <Text variant="secondary" align="right" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing === undefined ? caret : trailing}
     </View>
   );
@@ -112,7 +114,15 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   disabled: { opacity: DISABLED_OPACITY },
-  labels: { flex: 1 },
-  value: { maxWidth: '42%' },
+  // A value that does not fit beside the label moves under it, so that no word breaks.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  labels: { flexGrow: 1, maxWidth: '100%' },
+  value: { maxWidth: '100%' },
   indicator: { pointerEvents: 'none' },
 });

@@ -61,15 +61,16 @@ export function WeatherHero({ snapshot }: { snapshot: WeatherSnapshot }) {
           <Text variant="reading" color="onHero">
             {formatTemperature(snapshot.tempC)}
           </Text>
-          <Text variant="secondary" color="onHeroMuted">
+          <View style={styles.conditions}>
             {condition && (
               <Text variant="secondary" color="onHero" weight="semibold">
                 {t(`conditions.${condition}`)}
               </Text>
             )}
-            {condition && ' · '}
-            {t('feelsLike', { temperature: formatTemperature(snapshot.feelsC) })}
-          </Text>
+            <Text variant="secondary" color="onHeroMuted">
+              {t('feelsLike', { temperature: formatTemperature(snapshot.feelsC) })}
+            </Text>
+          </View>
           <Text variant="caption" color="onHeroMuted">
             {t('rangeLong', range)}
           </Text>
@@ -116,6 +117,7 @@ export function WeatherHeroPlaceholder() {
 }
 
 const useStyles = createThemedStyles((palette) => ({
+  conditions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   summary: { flexDirection: 'row', justifyContent: 'space-between' },
   shrink: { flexShrink: 1 },
   placeholder: { gap: 10 },

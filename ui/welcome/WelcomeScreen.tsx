@@ -27,7 +27,7 @@ function WelcomeHeader() {
   return (
     <View style={styles.header}>
       <View style={styles.wordmark}>
-        <Text variant="title" color="onHero">
+        <Text variant="title" color="onHero" allowFontScaling={false}>
           {t('wordmark.latin')}
         </Text>
         <Text variant="headline" color="onHeroAccent" allowFontScaling={false}>
