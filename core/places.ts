@@ -2,6 +2,7 @@ import type { Schemas } from './api/types';
 import { getDisplayNames, MAX_LABEL_LENGTH, type Area, type AreaTag } from './area';
 import { getDistanceKm, type Point } from './geo';
 import type { Language } from './language';
+import { countCodePoints } from './validation';
 
 export type Place = Schemas['Place'];
 
@@ -21,7 +22,7 @@ export function collapseWhitespace(text: string): string {
 }
 
 export function isLabelTooLong(label: string): boolean {
-  return [...collapseWhitespace(label)].length > MAX_LABEL_LENGTH;
+  return countCodePoints(collapseWhitespace(label)) > MAX_LABEL_LENGTH;
 }
 
 function createDraft(place: Place, source: Area['source']): AreaDraft {

@@ -7,12 +7,17 @@ export interface LengthLimit {
   max: number;
 }
 
-/** Checks the trimmed `text` as the server does: lengths count Unicode code points. */
+/** The length of `text` as the server counts it, for every limit and counter. */
+export function countCodePoints(text: string): number {
+  return [...text].length;
+}
+
+/** Checks the trimmed `text` as the server does. */
 export function findLengthError(
   text: string,
   { min, max }: LengthLimit,
 ): FieldErrorCode | undefined {
-  const { length } = [...text.trim()];
+  const length = countCodePoints(text.trim());
   if (length > max) return 'too_long';
   if (length >= min) return undefined;
   return length === 0 ? 'required' : 'too_short';

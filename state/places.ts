@@ -8,6 +8,7 @@ import {
   type Place,
 } from '../core/places';
 import type { LocationFailure } from '../core/services';
+import { countCodePoints } from '../core/validation';
 import { useDebouncedValue } from './debouncedValue';
 import { useApiQuery } from './queries';
 import { useServices } from './services';
@@ -15,7 +16,7 @@ import { useApi } from './session';
 
 const SEARCH_DEBOUNCE_MS = 400;
 
-const isSearchable = (text: string) => [...text].length >= MIN_SEARCH_LENGTH;
+const isSearchable = (text: string) => countCodePoints(text) >= MIN_SEARCH_LENGTH;
 
 export function usePlaceSearch(searchText: string) {
   const text = collapseWhitespace(searchText);

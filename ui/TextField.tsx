@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
+import { countCodePoints } from '../core/validation';
 import { detectScript, getFontStyle, radius, useAppTheme } from '../theme';
 import { Field, type FieldProps } from './Field';
 import { Text } from './Text';
@@ -24,7 +25,7 @@ export function getInputFont(text: string) {
 
 function CharacterCounter({ text, limit }: { text: string; limit: number }) {
   const { t } = useTranslation();
-  const length = [...text].length;
+  const length = countCodePoints(text);
   return (
     <Text
       variant="caption"

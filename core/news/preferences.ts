@@ -1,4 +1,5 @@
 import type { StorageKey, StoredValue } from '../storage';
+import { countCodePoints } from '../validation';
 import { normalizeText } from './textMatching';
 
 export const MAX_MUTED_WORD_LENGTH = 40;
@@ -38,7 +39,7 @@ export type MutedWordError = 'empty' | 'tooLong' | 'duplicate' | 'listFull';
 export function findMutedWordError(word: string, mutedWords: string[]): MutedWordError | null {
   const normalized = normalizeText(word);
   if (normalized === '') return 'empty';
-  if ([...word.trim()].length > MAX_MUTED_WORD_LENGTH) return 'tooLong';
+  if (countCodePoints(word.trim()) > MAX_MUTED_WORD_LENGTH) return 'tooLong';
   if (mutedWords.map(normalizeText).includes(normalized)) return 'duplicate';
   return mutedWords.length >= MAX_MUTED_WORD_COUNT ? 'listFull' : null;
 }
